@@ -1,0 +1,3 @@
+import { applyEmulatorEnvironment } from '@/dev/emulators/environment';
+
+applyEmulatorEnvironment();
