@@ -1,0 +1,59 @@
+import type {
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  Query,
+  QueryDocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
+
+export const PAGE_SIZE = 200;
+
+interface ReadableReference<Model> {
+  get: () => Promise<{ data: () => Model | undefined }>;
+}
+
+export async function readDocument<Model>(reference: ReadableReference<Model>): Promise<Model | null> {
+  return (await reference.get()).data() ?? null;
+}
+
+/** Reads documents of any collections in one round trip. A missing document gives `null`. */
+export async function readDocuments<Models extends readonly unknown[]>(
+  reader: Firestore | Transaction,
+  references: readonly [...{ [Index in keyof Models]: ReadableReference<Models[Index]> }],
+): Promise<{ [Index in keyof Models]: Models[Index] | null }> {
+  const untypedReferences = references as readonly unknown[] as DocumentReference[];
+  // `getAll` throws on an empty list. It applies each reference's own converter, which its type omits.
+  const snapshots = references.length === 0 ? [] : await reader.getAll(...untypedReferences);
+  return snapshots.map((snapshot) => snapshot.data() ?? null) as {
+    [Index in keyof Models]: Models[Index] | null;
+  };
+}
+
+export async function readQuery<Model, Stored extends DocumentData>(
+  query: Query<Model, Stored>,
+  transaction?: Transaction,
+): Promise<Model[]> {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map((document) => document.data());
+}
+
+export async function countDocuments<Model, Stored extends DocumentData>(
+  query: Query<Model, Stored>,
+): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
+/** Yields the results of `query` a page at a time. The caller may change or delete what it has received. */
+export async function* readPages<Model, Stored extends DocumentData>(
+  query: Query<Model, Stored>,
+  pageSize = PAGE_SIZE,
+): AsyncGenerator<QueryDocumentSnapshot<Model, Stored>[]> {
+  let pageQuery = query.limit(pageSize);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    if (docs.length > 0) yield docs;
+    if (docs.length < pageSize) return;
+    pageQuery = pageQuery.startAfter(docs.at(-1));
+  }
+}

@@ -1,0 +1,6 @@
+import { createCallableFunctions, type FunctionDefinitions } from '../core/cloud-functions';
+import type { ContextProvider } from '../core/context';
+
+export function defineMaintenanceFunctions(getContext: ContextProvider): FunctionDefinitions {
+  return createCallableFunctions(getContext, []);
+}

@@ -1,0 +1,6 @@
+import { createCallableFunctions, type FunctionDefinitions } from '../core/cloud-functions';
+import type { ContextProvider } from '../core/context';
+
+export function defineMediaFunctions(getContext: ContextProvider): FunctionDefinitions {
+  return createCallableFunctions(getContext, []);
+}
