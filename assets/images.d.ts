@@ -1,0 +1,5 @@
+/** Metro turns an imported image into the id of a bundled asset. */
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,75 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useTheme } from '@/contexts/ThemeContext';
+import { playSelectionHaptic } from '@/utils/haptics';
+
+const TAB_BAR_HEIGHT = 60;
+
+/** An icon that has both a filled and an outline form. */
+type TabIconName = { [TName in IconName]: `${TName}-outline` extends IconName ? TName : never }[IconName];
+
+export interface RoleTab {
+  /** The route's file name in the layout's directory. */
+  name: string;
+  label: string;
+  icon: TabIconName;
+  badgeCount?: number;
+}
+
+/** The tab navigator of one role. Render it from the `_layout` of the directory that holds the tabs. */
+export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs
+      screenListeners={{ tabPress: playSelectionHaptic }}
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { backgroundColor: colors.background },
+        tabBarLabelPosition: 'below-icon',
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.like, color: colors.surface }],
+        tabBarStyle: [
+          styles.bar,
+          {
+            height: TAB_BAR_HEIGHT + insets.bottom,
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+          },
+        ],
+      }}
+    >
+      {tabs.map(({ name, label, icon, badgeCount = 0 }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: label,
+            tabBarAccessibilityLabel: label,
+            tabBarBadge: badgeCount > 0 ? badgeCount : undefined,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                tone={focused ? 'primary' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 2, borderTopWidth: 1, elevation: 0 },
+  label: { fontSize: 11, lineHeight: 16, fontWeight: '700' },
+  badge: { fontSize: 11, fontWeight: '700' },
+});

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Language } from '@/domain/catalog';
+import {
+  formatClockTime,
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatFullDate,
+  formatMonth,
+  type DateValue,
+} from '@/utils/format-date';
+import { formatError } from '@/utils/format-error';
+import { formatRelativeTime } from '@/utils/format-relative-time';
+
+export interface Formatters {
+  language: Language;
+  /** "2 Mar", with the year when it is not the current one. */
+  formatDate: (value: DateValue) => string;
+  /** "2 Mar 2027" */
+  formatFullDate: (value: DateValue) => string;
+  /** "2 Mar – 30 Apr" */
+  formatDateRange: (start: DateValue, end: DateValue) => string;
+  /** "January 2027" */
+  formatMonth: (value: DateValue) => string;
+  /** "9:32" */
+  formatClockTime: (epochMs: number) => string;
+  /** "9:32" today, otherwise "8 Jan 9:32". */
+  formatDateTime: (epochMs: number) => string;
+  /** "4 min ago" */
+  formatRelativeTime: (epochMs: number) => string;
+  /** The user text for any thrown value. */
+  formatError: (error: unknown) => string;
+}
+
+/** Returns the formatters of the current language. */
+export function useFormatters(): Formatters {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language === 'ko' ? 'ko' : 'en';
+
+  return useMemo<Formatters>(
+    () => ({
+      language,
+      formatDate: (value) => formatDate(value, language, Date.now()),
+      formatFullDate: (value) => formatFullDate(value, language),
+      formatDateRange: (start, end) => formatDateRange(start, end, language, Date.now()),
+      formatMonth: (value) => formatMonth(value, language),
+      formatClockTime,
+      formatDateTime: (epochMs) => formatDateTime(epochMs, language, Date.now()),
+      formatRelativeTime: (epochMs) => formatRelativeTime(epochMs, language, Date.now(), t),
+      formatError: (error) => formatError(error, t),
+    }),
+    [language, t],
+  );
+}
