@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ScreenStack } from '@/components/layout/ScreenStack';
+
+export default function OnboardingLayout(): ReactNode {
+  return <ScreenStack />;
+}

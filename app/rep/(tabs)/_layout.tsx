@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RoleTabs } from '@/components/layout/RoleTabs';
+
+export default function RepTabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RoleTabs
+      tabs={[
+        { name: 'feed', label: t('common.tabs.feed'), icon: 'home' },
+        { name: 'proposals', label: t('common.tabs.proposals'), icon: 'document-text' },
+        { name: 'brands', label: t('common.tabs.brands'), icon: 'grid' },
+        { name: 'wallet', label: t('common.tabs.wallet'), icon: 'wallet' },
+        { name: 'more', label: t('common.tabs.more'), icon: 'menu' },
+      ]}
+    />
+  );
+}

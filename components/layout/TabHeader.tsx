@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useHasUnreadEntries } from '@/hooks/useHasUnreadEntries';
+
+import { BalancePill } from './BalancePill';
+import { ScreenHeader } from './ScreenHeader';
+
+interface TabHeaderProps {
+  title: string;
+  /** The default is the user's company and role. */
+  caption?: string;
+  hidesBalance?: boolean;
+}
+
+/** The header of a tab: the logo, the inbox bell and, for a rep, the balance. */
+export function TabHeader({ title, caption, hidesBalance = false }: TabHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const hasUnreadEntries = useHasUnreadEntries();
+
+  return (
+    <ScreenHeader
+      leading="logo"
+      title={title}
+      caption={caption ?? `${user.company} · ${t(`catalog.role.${user.role}`)}`}
+      right={
+        <>
+          {user.role === 'rep' && !hidesBalance && (
+            <BalancePill onPress={() => router.navigate('/rep/wallet')} />
+          )}
+          <IconButton
+            icon="notifications-outline"
+            label={t(hasUnreadEntries ? 'inbox.openUnread' : 'inbox.title')}
+            hasDot={hasUnreadEntries}
+            onPress={() => router.push('/notifications')}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useImageUri } from '@/hooks/useImageUri';
+
+interface StoredImageProps {
+  /** A storage path or an HTTPS URL. */
+  path: string | null;
+  /** Drawn underneath, so it shows while `path` loads and when only it is cached. */
+  thumbnailPath?: string | null;
+  /** Shown when there is no image. The default is an icon. */
+  fallback?: ReactNode;
+  contentFit?: ImageContentFit;
+  /** Sets the size and the corner radius. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An image from the media store, cached on the phone by path. */
+export function StoredImage({
+  path,
+  thumbnailPath = null,
+  fallback,
+  contentFit = 'cover',
+  style,
+}: StoredImageProps): ReactNode {
+  const { colors } = useTheme();
+  const uri = useImageUri(path);
+  const thumbnailUri = useImageUri(thumbnailPath);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const isMissing = uri === null || uri === failedUri;
+
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }, style]}>
+      {isMissing && !thumbnailUri && (fallback ?? <Icon name="image-outline" size={26} tone="muted" />)}
+      {thumbnailUri && thumbnailPath ? (
+        <Image
+          source={{ uri: thumbnailUri, cacheKey: thumbnailPath }}
+          recyclingKey={thumbnailPath}
+          contentFit={contentFit}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {uri && path && !isMissing ? (
+        <Image
+          source={{ uri, cacheKey: path }}
+          recyclingKey={path}
+          contentFit={contentFit}
+          cachePolicy="memory-disk"
+          transition={120}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,51 @@
+import { Stack } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { ScreenStack } from '@/components/layout/ScreenStack';
+import { PortalHost } from '@/components/ui/PortalHost';
+import { ConfirmProvider } from '@/contexts/ConfirmContext';
+import { useSession } from '@/contexts/SessionContext';
+
+import { StartupScreen } from './StartupScreen';
+
+/** Gives each session phase its routes. A route that the phase does not allow redirects to the index route. */
+export function RootNavigator(): ReactNode {
+  const session = useSession();
+  const role = session.phase === 'ready' ? session.user.role : null;
+
+  // The guards would discard a launch link if they ran before the restored profile is known.
+  const [hasStarted, setHasStarted] = useState(false);
+  if (!hasStarted && session.phase !== 'loadingProfile') setHasStarted(true);
+
+  useEffect(() => {
+    void hideAsync();
+  }, []);
+
+  if (!hasStarted) return <StartupScreen />;
+
+  return (
+    <ConfirmProvider>
+      <PortalHost>
+        <ScreenStack>
+          <Stack.Screen name="index" options={{ animation: 'none' }} />
+          <Stack.Protected guard={session.phase === 'signedOut'} redirectTo="/">
+            <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={session.phase === 'needsProfile'} redirectTo="/">
+            <Stack.Screen name="(onboarding)" options={{ animation: 'fade' }} />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'designer'} redirectTo="/">
+            <Stack.Screen name="designer" />
+          </Stack.Protected>
+          <Stack.Protected guard={role === 'rep'} redirectTo="/">
+            <Stack.Screen name="rep" />
+          </Stack.Protected>
+          <Stack.Protected guard={role !== null} redirectTo="/">
+            <Stack.Screen name="(shared)" />
+          </Stack.Protected>
+        </ScreenStack>
+      </PortalHost>
+    </ConfirmProvider>
+  );
+}
