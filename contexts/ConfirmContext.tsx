@@ -1,44 +1,18 @@
-import { useCallback, useState, type ReactNode } from 'react';
-
-import { ConfirmDialog, type ConfirmOptions } from '@/components/ui/ConfirmDialog';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 
 import { createRequiredContext } from './create-required-context';
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
-
-interface ConfirmRequest {
-  options: ConfirmOptions;
-  resolve: (isConfirmed: boolean) => void;
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  variant?: 'default' | 'danger';
+  icon?: keyof typeof Ionicons.glyphMap;
 }
 
-/** Returns `confirm(options)`, which resolves to false on Cancel, a backdrop press or hardware back. */
-const [ConfirmContext, useConfirm] = createRequiredContext<Confirm>('ConfirmContext');
-export { useConfirm };
+/** Resolves to false on Cancel, a backdrop press or hardware back. */
+export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
-export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const [request, setRequest] = useState<ConfirmRequest | null>(null);
-
-  const confirm = useCallback<Confirm>(
-    (options) =>
-      new Promise((resolve) => {
-        setRequest((previousRequest) => {
-          // A replaced request counts as cancelled, so a double tap runs its action once.
-          previousRequest?.resolve(false);
-          return { options, resolve };
-        });
-      }),
-    [],
-  );
-
-  function settleRequest(isConfirmed: boolean): void {
-    request?.resolve(isConfirmed);
-    setRequest(null);
-  }
-
-  return (
-    <ConfirmContext value={confirm}>
-      {children}
-      {request && <ConfirmDialog {...request.options} onResult={settleRequest} />}
-    </ConfirmContext>
-  );
-}
+/** `useConfirm` returns `confirm(options)`. `ConfirmProvider` renders the dialog. */
+export const [ConfirmContext, useConfirm] = createRequiredContext<Confirm>('ConfirmContext');

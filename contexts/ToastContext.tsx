@@ -1,39 +1,13 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
-import { Toast, type ToastOptions } from '@/components/ui/Toast';
-
 import { createRequiredContext } from './create-required-context';
 
-const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
+export interface ToastOptions {
+  message: string;
+  /** The default is `success`. */
+  tone?: 'success' | 'error' | 'info';
+  action?: { label: string; onPress: () => void };
+}
 
 type ShowToast = (options: ToastOptions) => void;
 
-/** Returns `showToast({ message, tone, action })`. */
-const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
-export { useToast };
-
-/** Shows one toast at a time, above its children and their sheets. */
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
-  const dismissToast = useCallback(() => {
-    setToast(null);
-  }, []);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
-    return () => {
-      clearTimeout(timer);
-    };
-  }, [toast, dismissToast]);
-
-  return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={dismissToast} />}
-    </ToastContext>
-  );
-}
+/** `useToast` returns `showToast(options)`. `ToastProvider` renders the toast. */
+export const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');

@@ -20,6 +20,7 @@ const COLOR_PAIRS = [
   ),
   ...TONES.map((tone) => [tone, `${tone}Tint`] as const),
   ['text', 'surfaceRaised'],
+  ['primary', 'surfaceRaised'],
   ['onPrimary', 'primary'],
   ['onDanger', 'danger'],
   ['onHero', 'heroEnd'],

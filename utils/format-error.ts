@@ -1,13 +1,18 @@
 import type { TFunction } from 'i18next';
 
-import { getErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import { formatNumber } from '@/domain/money';
 import { decodeValidationMessage } from '@/domain/validation';
 
-/** Returns the user text for any thrown value. The `errors` texts name limits by their key in `LIMITS`. */
+/** Returns the user text for `code`. The text may name any key of `LIMITS`. */
+export function formatErrorCode(code: ErrorCode, t: TFunction): string {
+  return t(`errors.${code}`, { replace: LIMITS });
+}
+
+/** Returns the user text for any thrown value. */
 export function formatError(error: unknown, t: TFunction): string {
-  return t(`errors.${getErrorCode(error)}`, { replace: LIMITS });
+  return formatErrorCode(getErrorCode(error), t);
 }
 
 /** Returns the user text for a `message` made by `encodeValidationMessage`. */

@@ -56,7 +56,7 @@ export function DateField<TValues extends FieldValues, TOutput>({
         label={props.label}
         icon="calendar-outline"
         valueText={value === null ? null : formatDate(value)}
-        placeholder={placeholder ?? t('common.form.chooseDate')}
+        placeholder={placeholder ?? t('common.form.addDate')}
         isOpen={isOpen}
         isInvalid={fieldProps.error !== undefined}
         onPress={openPicker}

@@ -71,14 +71,10 @@ export function TextField<TValues extends FieldValues, TOutput>({
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const preview = formatPreview?.(value);
 
-  const returnKeyProps: InputBoxProps = {
-    returnKeyType: onSubmitEditing ? 'done' : 'next',
-    submitBehavior: onSubmitEditing || inputOptions.returnKeyType === 'done' ? 'blurAndSubmit' : 'submit',
-    onSubmitEditing: () => {
-      if (onSubmitEditing) onSubmitEditing();
-      else if (inputOptions.returnKeyType !== 'done') focusNextInput();
-    },
-  };
+  const isLastInput = onSubmitEditing !== undefined || inputOptions.returnKeyType === 'done';
+  const returnKeyProps: InputBoxProps = isLastInput
+    ? { returnKeyType: 'done', onSubmitEditing: () => onSubmitEditing?.() }
+    : { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextInput };
   const passwordProps: InputBoxProps = {
     secureTextEntry: !isPasswordVisible,
     autoCapitalize: 'none',

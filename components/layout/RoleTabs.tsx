@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Typography } from '@/components/ui/Typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 62;
 
 /** An icon that has both a filled and an outline form. */
 type TabIconName = { [TName in IconName]: `${TName}-outline` extends IconName ? TName : never }[IconName];
@@ -32,9 +33,6 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
         headerShown: false,
         sceneStyle: { backgroundColor: colors.background },
         tabBarLabelPosition: 'below-icon',
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.like, color: colors.surface }],
         tabBarStyle: [
           styles.bar,
@@ -53,6 +51,17 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
           options={{
             title: label,
             tabBarAccessibilityLabel: label,
+            tabBarLabel: ({ focused }) => (
+              <Typography
+                variant="captionStrong"
+                tone={focused ? 'primary' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
+                {label}
+              </Typography>
+            ),
             tabBarBadge: badgeCount > 0 ? badgeCount : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon
@@ -70,6 +79,6 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, borderTopWidth: 1, elevation: 0 },
-  label: { fontSize: 11, lineHeight: 16, fontWeight: '700' },
+  label: { fontSize: 11, lineHeight: 16 },
   badge: { fontSize: 11, fontWeight: '700' },
 });

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ToastProvider } from '@/components/ui/ToastProvider';
 import { RegistryContext } from '@/contexts/RegistryContext';
 import { SessionContext } from '@/contexts/SessionContext';
 import { StoresContext } from '@/contexts/StoresContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
-import { ToastProvider } from '@/contexts/ToastContext';
 import { useAccountRegistry } from '@/hooks/useAccountRegistry';
 import { useHydratedStores } from '@/hooks/useHydratedStores';
 import { usePreferences } from '@/hooks/usePreferences';

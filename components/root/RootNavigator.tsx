@@ -3,8 +3,8 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { ScreenStack } from '@/components/layout/ScreenStack';
+import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { PortalHost } from '@/components/ui/PortalHost';
-import { ConfirmProvider } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
 
 import { StartupScreen } from './StartupScreen';

@@ -75,6 +75,7 @@ export function Button({
         styles.button,
         size === 'compact' && styles.compact,
         isTextOnly ? styles.textOnly : { backgroundColor: colors[background] },
+        variant === 'onHero' && styles.onHero,
         variant === 'outline' && [styles.outline, { borderColor: colors.border }],
         style,
       ]}
@@ -113,5 +114,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   outline: { borderWidth: 1 },
+  onHero: { marginTop: spacing.sm },
   label: { flexShrink: 1 },
 });

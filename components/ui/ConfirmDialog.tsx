@@ -4,21 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Overlay } from '@/components/ui/Overlay';
 import { Typography } from '@/components/ui/Typography';
+import type { ConfirmOptions } from '@/contexts/ConfirmContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';
-
-export interface ConfirmOptions {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  variant?: 'default' | 'danger';
-  icon?: IconName;
-}
 
 interface ConfirmDialogProps extends ConfirmOptions {
   onResult: (isConfirmed: boolean) => void;

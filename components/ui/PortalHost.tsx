@@ -33,7 +33,7 @@ export function Portal({ children }: { children: ReactNode }): ReactNode {
 export function PortalHost({ children }: { children: ReactNode }): ReactNode {
   const layers = [...useLayers()];
   return (
-    <View style={styles.fill}>
+    <View collapsable={false} style={styles.fill}>
       <View aria-hidden={layers.length > 0} collapsable={false} style={styles.fill}>
         {children}
       </View>
@@ -43,7 +43,7 @@ export function PortalHost({ children }: { children: ReactNode }): ReactNode {
           <View
             key={id}
             aria-hidden={!isTopLayer}
-            aria-modal={isTopLayer}
+            accessibilityViewIsModal={isTopLayer}
             collapsable={false}
             style={StyleSheet.absoluteFill}
           >

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, type LabeledAction } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
 import { useTheme } from '@/contexts/ThemeContext';
+import type { ToastOptions } from '@/contexts/ToastContext';
 import { radius, shadows, sizes, spacing } from '@/theme/tokens';
 
 const HEADER_CLEARANCE = 68;
@@ -18,13 +19,6 @@ const TONE_APPEARANCES = {
   error: { icon: 'alert-circle', tone: 'danger' },
   info: { icon: 'information-circle', tone: 'info' },
 } as const;
-
-export interface ToastOptions {
-  message: string;
-  /** The default is `success`. */
-  tone?: keyof typeof TONE_APPEARANCES;
-  action?: LabeledAction;
-}
 
 /** Screens show it through `useToast`. It sits under the header, clear of the keyboard and pinned actions. */
 export function Toast({

@@ -2,9 +2,9 @@ import { render } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { PortalHost } from '@/components/ui/PortalHost';
-import { ConfirmProvider } from '@/contexts/ConfirmContext';
-import { ToastProvider } from '@/contexts/ToastContext';
+import { ToastProvider } from '@/components/ui/ToastProvider';
 import { createI18n } from '@/locales/create-i18n';
 
 /** Renders a presentational component in English and the light theme, without a router or bindings. */
