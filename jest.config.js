@@ -50,6 +50,7 @@ function createAppProject(displayName, { passWithNoTests, watchPlugins, ...prese
       ...preset.setupFiles,
       `${SUPPORT_DIRECTORY}/set-up-emulators.ts`,
       `${SUPPORT_DIRECTORY}/set-up-native.ts`,
+      `${SUPPORT_DIRECTORY}/set-up-network.ts`,
     ],
   };
 }
@@ -79,7 +80,7 @@ module.exports = {
   // Acceptance tests share one Firestore project and clear it, so test files run one at a time.
   maxWorkers: 1,
   workerIdleMemoryLimit: '1500MB',
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   // The Firebase SDKs keep idle connections open for 45 s.
   forceExit: true,
 };

@@ -23,6 +23,17 @@ export async function clearAuthAccounts(projectId = EMULATOR_PROJECT_ID): Promis
   await sendRequest('DELETE', `${getProjectUrl('auth', projectId)}/accounts`);
 }
 
+export async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
+  const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
+  await sendRequest('PUT', `${getLoopbackUrl('hub')}/functions/${action}`);
+}
+
+/** Returns the emulator's report of the composite indexes that the queries of `projectId` needed. */
+export async function getIndexUsage(projectId: string): Promise<unknown> {
+  const url = `${getProjectUrl('firestore', projectId)}:indexUsage?database=projects/${projectId}/databases/(default)`;
+  return (await sendRequest('GET', url)).json();
+}
+
 /** Makes the Auth emulator answer the same for known and unknown addresses, as production does. */
 export async function enableEmailPrivacy(): Promise<void> {
   await sendRequest('PATCH', `${getProjectUrl('auth', EMULATOR_PROJECT_ID)}/config`, {

@@ -2,6 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 
 import firebaseConfig from '../../firebase.json';
 import { resolveProjectPath } from '../cli/paths';
@@ -95,7 +96,7 @@ export async function startFirebaseCli(options: FirebaseCliOptions): Promise<{ e
   const ready = new Promise<void>((resolve, reject) => {
     const handleLine = (line: string): void => {
       if (isReady) {
-        options.onOutput(line);
+        options.onOutput(stripVTControlCharacters(line));
         return;
       }
       startupLines.push(line);

@@ -8,9 +8,9 @@ import { LOOPBACK_HOST, PORT_OFFSETS, type PortName } from './ports';
 
 const EMULATOR_PORT_NAMES = (Object.keys(PORT_OFFSETS) as PortName[]).filter((name) => name !== 'app');
 
-/** Lines that the Functions emulator prints for every invocation. */
+/** The CLI's summary of ports, and the lines that it prints for every invocation of a function. */
 const ROUTINE_OUTPUT =
-  /Beginning execution|Finished "|request verification passed|Debugger listening|For help, see|^\s*$/;
+  /Beginning execution|Finished "|request verification passed|Debugger listening|For help, see|^[┌│├└]|Emulator Hub|reserved ports|^Issues\?|^\s*$/;
 
 interface EmulatorOptions {
   /** The interface that Auth, Firestore and Functions listen on. Defaults to loopback. */

@@ -1,0 +1,126 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure } from '@testing-library/react-native';
+import { router, type Href } from 'expo-router';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+
+import { clearFirestore } from '@/dev/emulators/emulator-api';
+import type { PushMessage } from '@/services/bindings';
+import { createPreferencesStore, type Preferences } from '@/stores/preferences-store';
+import { createSessionStore } from '@/stores/session-store';
+
+import { startAppProcess, type AppProcess } from './app-process';
+import { createTestDevice, type TestDevice } from './test-device';
+
+interface LaunchOptions {
+  initialUrl?: string;
+  /** A push whose tap launches the app. */
+  launchPush?: PushMessage;
+}
+
+interface RenderAppOptions extends LaunchOptions {
+  /** The account that is already signed in on the phone. */
+  account?: { email: string; password: string };
+  preferences?: Partial<Preferences>;
+  /** Pass a device from `createTestDevice` to configure its fakes before the app starts. */
+  device?: TestDevice;
+}
+
+let runningProcess: AppProcess | undefined;
+
+function getRunningProcess() {
+  if (!runningProcess) throw new Error('No app is running. Call renderApp first.');
+  return runningProcess;
+}
+
+async function stopApp() {
+  await runningProcess?.stop();
+  runningProcess = undefined;
+}
+
+configure({ asyncUtilTimeout: 20_000 });
+// Firestore logs each connection that a test cuts.
+setLogLevel('silent');
+
+beforeEach(async () => {
+  // Snapshots arrive from a real server at any time, so React cannot expect every update inside act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await clearFirestore();
+});
+afterEach(stopApp);
+
+async function storePreferences(preferences: Partial<Preferences>) {
+  const store = createPreferencesStore();
+  await store.hydration;
+  store.setState({ language: 'en', ...preferences });
+}
+
+async function storeLogin({ email, password }: { email: string; password: string }) {
+  const { user } = await signInWithEmailAndPassword(getRunningProcess().firebase.auth, email, password);
+  const store = createSessionStore();
+  await store.hydration;
+  store.setState({ account: { userId: user.uid, email } });
+}
+
+async function launchApp(device: TestDevice, { initialUrl = '/', launchPush }: LaunchOptions) {
+  if (launchPush) device.pushService.emitOpen(launchPush);
+  await getRunningProcess().renderRoutes(initialUrl);
+}
+
+/** A killed app runs no cleanup, so whatever it writes to AsyncStorage while unmounting is discarded. */
+async function killApp() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await stopApp();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(entries.map(([key, value]) => [key, value ?? '']));
+}
+
+/**
+ * Installs the app on a new phone and renders its real routes against the emulators.
+ * A second call in the same test replaces the first phone, for example to continue as the other role.
+ */
+export async function renderApp({
+  account,
+  preferences = {},
+  device = createTestDevice(),
+  ...launchOptions
+}: RenderAppOptions = {}) {
+  await stopApp();
+  await AsyncStorage.clear();
+  await storePreferences(preferences);
+  runningProcess = await startAppProcess(device);
+  if (account) await storeLogin(account);
+  await launchApp(device, launchOptions);
+
+  return {
+    ...device,
+    getFirebase: () => getRunningProcess().firebase,
+    navigate: (href: Href) => act(() => router.push(href)),
+    goBack: () => act(() => router.back()),
+    receivePush: (message: PushMessage) => act(() => device.pushService.emitReceive(message)),
+    openPush: (message: PushMessage) => act(() => device.pushService.emitOpen(message)),
+
+    /** Airplane mode: cuts every open connection and refuses new ones. It lasts across `restartApp`. */
+    goOffline: () => act(() => device.networkMonitor.setConnected(false)),
+    goOnline: () => act(() => device.networkMonitor.setConnected(true)),
+
+    /** Makes one server unreachable, or reachable again, while the phone still reports a network. */
+    setServerReachable(server: keyof AppProcess['proxies'], isReachable: boolean) {
+      getRunningProcess().proxies[server].setConnected(isReachable);
+    },
+
+    /** Until the connection is next cut, `server` carries out requests but the app gets no response. */
+    dropResponses(server: keyof AppProcess['proxies']) {
+      getRunningProcess().proxies[server].shouldDropResponses = true;
+    },
+
+    /** Kills the app and starts it again with the same AsyncStorage, files and fakes. */
+    async restartApp(options: LaunchOptions = {}) {
+      await killApp();
+      runningProcess = await startAppProcess(device);
+      await launchApp(device, options);
+    },
+  };
+}
+
+export type TestApp = Awaited<ReturnType<typeof renderApp>>;
