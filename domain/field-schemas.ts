@@ -10,6 +10,10 @@ import { encodeValidationMessage } from './validation';
 /** A document id that is safe inside a Firestore path and a storage path. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
 
+export function isValidId(value: unknown): value is string {
+  return idSchema.safeParse(value).success;
+}
+
 /** Epoch milliseconds, from a Firestore `Timestamp` of either SDK or from the offline mirror. */
 export const timestampSchema = z.union([
   z.number(),

@@ -18,6 +18,11 @@ export type Loadable<Data> = LoadableDetails &
     | { status: 'ready'; data: Data }
   );
 
+/** Data that needs no listener, such as the `null` that stands for a malformed id. */
+export function createReadyLoadable<Data>(data: Data): Loadable<Data> {
+  return { status: 'ready', data, savedAt: null, isFresh: true, isOffline: false, retry: () => undefined };
+}
+
 /** Replaces the data of a ready `loadable`. Memoize `data` when rows depend on its identity. */
 export function withData<Data>(loadable: Loadable<unknown>, data: Data | undefined): Loadable<Data> {
   if (loadable.status !== 'ready') return loadable;
