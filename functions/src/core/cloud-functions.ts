@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall, type FunctionsErrorCode } from 'firebase-functions/v2/https';
@@ -49,19 +50,24 @@ export interface DocumentChange {
   after: DocumentSnapshot;
 }
 
+/** A field of a created or deleted document counts as changed. */
+export function hasChangedField({ before, after }: DocumentChange, fieldNames: readonly string[]): boolean {
+  return fieldNames.some((fieldName) => !isEqual(before.get(fieldName), after.get(fieldName)));
+}
+
 /**
  * Runs `handler` after each write to `collectionName` that `isRelevant` accepts. Events arrive at least once
- * and in any order, so `handler` gets only the id and reads the current state itself.
+ * and in any order, so `handler` reads the current state and takes only ids from `change`.
  */
 export function createDocumentTrigger(
   getContext: ContextProvider,
   collectionName: string,
-  handler: (context: ServerContext, documentId: string) => Promise<void>,
+  handler: (context: ServerContext, documentId: string, change: DocumentChange) => Promise<void>,
   isRelevant: (change: DocumentChange) => boolean = () => true,
 ): object {
   const options = { ...BACKGROUND_OPTIONS, document: `${collectionName}/{documentId}`, retry: true };
   return onDocumentWritten(options, async ({ data }) => {
-    if (data && isRelevant(data)) await handler(getContext(), data.after.id);
+    if (data && isRelevant(data)) await handler(getContext(), data.after.id, data);
   });
 }
 

@@ -9,7 +9,7 @@ import type * as z from 'zod';
 
 import { blockSchema } from '@/domain/block';
 import { projectMediaSchema } from '@/domain/media';
-import { feedIndexEntrySchema, projectStatsSchema } from '@/domain/project';
+import { feedIndexEntrySchema } from '@/domain/project';
 import { userSchema } from '@/domain/user';
 import { walletSchema } from '@/domain/wallet';
 
@@ -18,6 +18,7 @@ import {
   storedInboxEntrySchema,
   storedLedgerEntrySchema,
   storedProjectSchema,
+  storedProjectStatsSchema,
   storedProposalSchema,
 } from './stored-schemas';
 
@@ -53,7 +54,7 @@ const COLLECTION_SCHEMAS = {
   projects: storedProjectSchema,
   media: projectMediaSchema,
   feedIndex: feedIndexEntrySchema,
-  projectStats: projectStatsSchema,
+  projectStats: storedProjectStatsSchema,
   proposals: storedProposalSchema,
   proposalQuotas: proposalQuotaSchema,
   blocks: blockSchema,

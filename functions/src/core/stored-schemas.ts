@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { normalizeConsoleValue, optionalTimestampSchema } from '@/domain/field-schemas';
 import { inboxEntrySchema } from '@/domain/notification';
-import { PROJECT_STATUSES, projectSchema } from '@/domain/project';
+import { PROJECT_STATUSES, projectSchema, projectStatsSchema } from '@/domain/project';
 import { proposalSchema } from '@/domain/proposal';
 import { ledgerEntrySchema } from '@/domain/wallet';
 
@@ -33,6 +33,11 @@ export const storedProjectSchema = projectSchema
   });
 export type StoredProject = z.output<typeof storedProjectSchema>;
 
+export const storedProjectStatsSchema = projectStatsSchema.extend({
+  /** The region and categories whose reps have all been notified. */
+  routedAudience: z.string().nullable().default(null),
+});
+
 export const storedProposalSchema = proposalSchema.extend({
   acceptedAt: optionalTimestampSchema,
   /** The time at which another proposal replaced this one as the accepted one of its category. */
@@ -43,6 +48,8 @@ export type StoredProposal = z.output<typeof storedProposalSchema>;
 export const storedInboxEntrySchema = inboxEntrySchema.extend({
   /** The user whose details `textParameters` holds, so that an account purge can find the entry. */
   actorId: z.string().nullable().default(null),
+  /** True from the creation of an entry that is to be pushed until the gateway has taken the push. */
+  isPushPending: z.boolean().default(false),
 });
 export type StoredInboxEntry = z.output<typeof storedInboxEntrySchema>;
 
