@@ -1,0 +1,25 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { DocumentService, SharedMimeType } from '../bindings';
+
+/** In points, at 72 to the inch. */
+const A4_SIZES = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
+
+const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
+  'image/jpeg': 'public.jpeg',
+  'application/pdf': 'com.adobe.pdf',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet':
+    'org.openxmlformats.spreadsheetml.sheet',
+};
+
+export const documentService: DocumentService = {
+  async printToPdf(html, orientation) {
+    const { uri } = await printToFileAsync({ html, ...A4_SIZES[orientation] });
+    return uri;
+  },
+  shareFile: (localUri, mime) =>
+    shareAsync(localUri, { mimeType: mime, UTI: UNIFORM_TYPE_IDENTIFIERS[mime] }),
+  openPdf: (localUri) => new File(localUri).preview({ mimeType: 'application/pdf' }),
+};
