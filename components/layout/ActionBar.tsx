@@ -42,6 +42,6 @@ export function ActionBar({ hint, error, messageAction, children }: ActionBarPro
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1 },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  mainAction: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  mainAction: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

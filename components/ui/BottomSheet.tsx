@@ -63,7 +63,11 @@ function SheetPanel({
         onPanResponderMove: (_event, { dy }) => {
           dragOffset.set(Math.max(0, dy));
         },
-        onPanResponderEnd: (_event, { dy }) => {
+        onPanResponderTerminationRequest: () => false,
+        onPanResponderTerminate: () => {
+          dragOffset.set(withSpring(0));
+        },
+        onPanResponderRelease: (_event, { dy }) => {
           dragOffset.set(withSpring(0));
           if (dy > CLOSE_DRAG_DISTANCE) onClose();
         },
