@@ -11,7 +11,7 @@ import { createCeramic, createEncaustic, cutIntoTiles } from './tile';
 import { addReeding, createWood } from './wood';
 
 const herringbone = createHerringboneLayout(0.09, 5);
-const veneerLeaves = rotateLayout(createBondLayout(3, 0.22, 0.37));
+const veneerLeaves = rotateLayout(createBondLayout(3.6, 0.22));
 const oakVeneer = createWood(veneerLeaves, '#e3c79c', '#a87c4a');
 const travertine = createTravertine('#eadfc9', '#bfa47e');
 
@@ -75,7 +75,7 @@ export const TEXTURES = {
   greenMarble: createMarble('#1d3d33', '#3b6353', '#c4d6c6'),
   travertine,
   travertineTile: cutIntoTiles(travertine, createBondLayout(1.2, 0.6, 0.5), '#a8987c'),
-  oakHerringbone: createWood(herringbone, '#cfa46c', '#82562c'),
+  oakHerringbone: createWood(herringbone, '#cba574', '#7a5330'),
   walnutHerringbone: createWood(herringbone, '#86593a', '#392113'),
   ashPlank: createWood(createBondLayout(1.5, 0.16, 0.37), '#e2cfb2', '#a88b66'),
   oakVeneer,
@@ -88,7 +88,7 @@ export const TEXTURES = {
   concrete: createPlaster('#b4b1aa', 0.7),
   paintStrokes: createPaintStrokes('#efe9de', ['#d9a877', '#8fae9d', '#3f6f78']),
   linen: createWeave('#d6c8b0', 0.004),
-  cane: createWeave('#cfa565', 0.018),
+  cane: createWeave('#c9ab7c', 0.014),
   fanWallpaper: createFanWallpaper('#5f8088', '#e6d8b8'),
   acousticPanel: createAcousticPanel('#e9e7e1'),
 };

@@ -13,8 +13,8 @@ export function createPlaster(hex: string, contrast: number): Texture {
       smoothStep(0, 0.03, stroke) + smoothStep(0.14, 0.16, stroke) + smoothStep(-0.16, -0.13, stroke);
     const grit = sampleNoise(u * 420, v * 420);
     return {
-      color: scale(color, 1 + (stroke * 0.45 + warp * 0.35 + grit * 0.08) * contrast),
-      height: (ridge * 0.00022 + grit * 0.00012) * contrast,
+      color: scale(color, 1 + (stroke * 0.2 + (ridge - 1.5) * 0.03 + warp * 0.25 + grit * 0.1) * contrast),
+      height: (ridge * 0.0004 + grit * 0.0003) * contrast,
       gloss: 0,
     };
   };
@@ -43,8 +43,8 @@ export function createPaintStrokes(wallColor: string, paintColors: string[]): Te
 export function createWeave(hex: string, threadWidth: number): Texture {
   const color = parseColor(hex);
   return (u, v) => {
-    const x = u / threadWidth + sampleNoise(u * 30, v * 30) * 0.7;
-    const y = v / threadWidth + sampleNoise(u * 30 + 7, v * 30) * 0.7;
+    const x = u / threadWidth + sampleNoise(u * 30, v * 30) * 0.002 / threadWidth;
+    const y = v / threadWidth + sampleNoise(u * 30 + 7, v * 30) * 0.002 / threadWidth;
     const isWarpOnTop = (Math.floor(x) + Math.floor(y)) % 2 === 0;
     const slub = isWarpOnTop ? sampleNoise(Math.floor(x), v * 22) : sampleNoise(u * 16, Math.floor(y));
     const profile = Math.sin(getFraction(isWarpOnTop ? x : y) * Math.PI);
