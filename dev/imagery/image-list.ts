@@ -24,11 +24,11 @@ function defineMaterial(name: string, texture: keyof typeof TEXTURES, extent: nu
 }
 
 function defineProduct(name: string, createScene: () => Scene, assetPath?: string): ImageDefinition {
-  return { name, assetPath, longEdge: 720, render: () => renderScene(createScene(), 960, 960, 4) };
+  return { name, assetPath, longEdge: 720, render: () => renderScene(createScene(), 900, 900, 3) };
 }
 
 function defineInterior(name: string, createScene: () => Scene): ImageDefinition {
-  return { name, longEdge: 1200, render: () => renderScene(createScene(), 1740, 1160, 3) };
+  return { name, longEdge: 1200, render: () => renderScene(createScene(), 1740, 1160, 2) };
 }
 
 function defineDrawing(name: string, longEdge: number, svg: string): ImageDefinition {
