@@ -23,8 +23,12 @@ async function writeImage({ name, longEdge, assetPath, render }: ImageDefinition
 async function writeFloorPlanPdf(): Promise<void> {
   const document = await PDFDocument.create({ updateMetadata: false });
   for (const name of ['plan-office', 'plan-cafe']) {
-    const image = await document.embedJpg(new Uint8Array(await readFile(`${SEED_IMAGE_DIRECTORY}/${name}.jpg`)));
-    document.addPage([A4_LANDSCAPE_POINTS.width, A4_LANDSCAPE_POINTS.height]).drawImage(image, A4_LANDSCAPE_POINTS);
+    const image = await document.embedJpg(
+      new Uint8Array(await readFile(`${SEED_IMAGE_DIRECTORY}/${name}.jpg`)),
+    );
+    document
+      .addPage([A4_LANDSCAPE_POINTS.width, A4_LANDSCAPE_POINTS.height])
+      .drawImage(image, A4_LANDSCAPE_POINTS);
   }
   await writeFile(`${SEED_IMAGE_DIRECTORY}/floor-plans.pdf`, await document.save());
 }

@@ -6,7 +6,14 @@ import { renderSwatch } from './render-swatch';
 import { renderScene } from './renderer/render-scene';
 import type { Scene } from './renderer/scene';
 import { createBoutique, createCafe, createLoftOffice, createRestaurant } from './scenes/commercial';
-import { createBasinScene, createBathtubScene, createDomePendantScene, createGlobePendantScene, createLanternScene, createToiletScene } from './scenes/products';
+import {
+  createBasinScene,
+  createBathtubScene,
+  createDomePendantScene,
+  createGlobePendantScene,
+  createLanternScene,
+  createToiletScene,
+} from './scenes/products';
 import { createBathroom, createHotelBedroom, createKitchen, createLivingRoom } from './scenes/residential';
 
 export interface ImageDefinition {
@@ -19,7 +26,12 @@ export interface ImageDefinition {
 }
 
 /** `extent` is the width, in metres, of the surface that the image shows. */
-function defineMaterial(name: string, texture: keyof typeof TEXTURES, extent: number, assetPath?: string): ImageDefinition {
+function defineMaterial(
+  name: string,
+  texture: keyof typeof TEXTURES,
+  extent: number,
+  assetPath?: string,
+): ImageDefinition {
   return { name, assetPath, longEdge: 800, render: () => renderSwatch(TEXTURES[texture], extent, 800) };
 }
 

@@ -43,8 +43,8 @@ export function createPaintStrokes(wallColor: string, paintColors: string[]): Te
 export function createWeave(hex: string, threadWidth: number): Texture {
   const color = parseColor(hex);
   return (u, v) => {
-    const x = u / threadWidth + sampleNoise(u * 30, v * 30) * 0.002 / threadWidth;
-    const y = v / threadWidth + sampleNoise(u * 30 + 7, v * 30) * 0.002 / threadWidth;
+    const x = u / threadWidth + (sampleNoise(u * 30, v * 30) * 0.002) / threadWidth;
+    const y = v / threadWidth + (sampleNoise(u * 30 + 7, v * 30) * 0.002) / threadWidth;
     const isWarpOnTop = (Math.floor(x) + Math.floor(y)) % 2 === 0;
     const slub = isWarpOnTop ? sampleNoise(Math.floor(x), v * 22) : sampleNoise(u * 16, Math.floor(y));
     const profile = Math.sin(getFraction(isWarpOnTop ? x : y) * Math.PI);

@@ -29,8 +29,12 @@ export const TRIANGLE_STRIDE = 9;
 
 function mergeBounds(a: Bounds, b: Bounds): Bounds {
   return {
-    minX: Math.min(a.minX, b.minX), minY: Math.min(a.minY, b.minY), minZ: Math.min(a.minZ, b.minZ),
-    maxX: Math.max(a.maxX, b.maxX), maxY: Math.max(a.maxY, b.maxY), maxZ: Math.max(a.maxZ, b.maxZ),
+    minX: Math.min(a.minX, b.minX),
+    minY: Math.min(a.minY, b.minY),
+    minZ: Math.min(a.minZ, b.minZ),
+    maxX: Math.max(a.maxX, b.maxX),
+    maxY: Math.max(a.maxY, b.maxY),
+    maxZ: Math.max(a.maxZ, b.maxZ),
   };
 }
 
@@ -89,7 +93,11 @@ export function buildBvh(mesh: Mesh): Bvh {
   const triangles: Triangle[] = [];
   appendNode(faces, nodes, triangles);
   const edges = triangles
-    .flatMap(({ vertices: [a, b, c] }) => [a.position, subtract(b.position, a.position), subtract(c.position, a.position)])
+    .flatMap(({ vertices: [a, b, c] }) => [
+      a.position,
+      subtract(b.position, a.position),
+      subtract(c.position, a.position),
+    ])
     .flatMap(({ x, y, z }) => [x, y, z]);
   return { nodes: new Float32Array(nodes), edges: new Float32Array(edges), triangles };
 }

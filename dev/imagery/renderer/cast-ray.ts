@@ -24,7 +24,12 @@ const readVector = (values: Float32Array, offset: number): Vector =>
   createVector(readValue(values, offset), readValue(values, offset + 1), readValue(values, offset + 2));
 
 /** Möller–Trumbore intersection. */
-function intersectTriangle(edges: Float32Array, triangleIndex: number, origin: Vector, direction: Vector): Intersection | null {
+function intersectTriangle(
+  edges: Float32Array,
+  triangleIndex: number,
+  origin: Vector,
+  direction: Vector,
+): Intersection | null {
   const edge1 = readVector(edges, triangleIndex * TRIANGLE_STRIDE + 3);
   const edge2 = readVector(edges, triangleIndex * TRIANGLE_STRIDE + 6);
   const edgeNormal = cross(direction, edge2);
@@ -38,7 +43,11 @@ function intersectTriangle(edges: Float32Array, triangleIndex: number, origin: V
   return v >= 0 && u + v <= 1 && distance > 0 ? { triangleIndex, distance, u, v } : null;
 }
 
-function findNearestIntersection({ nodes, edges }: Bvh, origin: Vector, direction: Vector): Intersection | null {
+function findNearestIntersection(
+  { nodes, edges }: Bvh,
+  origin: Vector,
+  direction: Vector,
+): Intersection | null {
   const { x, y, z } = origin;
   const inverseX = 1 / direction.x;
   const inverseY = 1 / direction.y;
@@ -68,7 +77,8 @@ function findNearestIntersection({ nodes, edges }: Bvh, origin: Vector, directio
       continue;
     }
     const triangleIndex = readValue(nodes, offset + 7) | 0;
-    const intersection = triangleIndex < 0 ? null : intersectTriangle(edges, triangleIndex, origin, direction);
+    const intersection =
+      triangleIndex < 0 ? null : intersectTriangle(edges, triangleIndex, origin, direction);
     if (intersection && intersection.distance < maxDistance) {
       nearest = intersection;
       maxDistance = intersection.distance;
@@ -86,9 +96,15 @@ export function castRay(bvh: Bvh, origin: Vector, direction: Vector): Hit | null
   const { u, v, distance, triangleIndex } = intersection;
   const { vertices, material } = triangle;
   const edgeOffset = triangleIndex * TRIANGLE_STRIDE;
-  const faceNormal = normalize(cross(readVector(bvh.edges, edgeOffset + 3), readVector(bvh.edges, edgeOffset + 6)));
+  const faceNormal = normalize(
+    cross(readVector(bvh.edges, edgeOffset + 3), readVector(bvh.edges, edgeOffset + 6)),
+  );
   const side = dot(faceNormal, direction) > 0 ? -1 : 1;
-  const normal = addScaled(addScaled(scale(vertices[0].normal, 1 - u - v), vertices[1].normal, u), vertices[2].normal, v);
+  const normal = addScaled(
+    addScaled(scale(vertices[0].normal, 1 - u - v), vertices[1].normal, u),
+    vertices[2].normal,
+    v,
+  );
   return {
     position: addScaled(addScaled(origin, direction, distance), faceNormal, side * SURFACE_OFFSET),
     normal: normalize(scale(normal, side)),

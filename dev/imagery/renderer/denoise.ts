@@ -4,7 +4,10 @@ import { addScaled, dot, scale, subtract, type Vector } from '../vector';
 export class VectorBuffer {
   private readonly values: Float32Array;
 
-  constructor(readonly width: number, readonly height: number) {
+  constructor(
+    readonly width: number,
+    readonly height: number,
+  ) {
     this.values = new Float32Array(width * height * 3);
   }
 
@@ -28,7 +31,11 @@ export interface GeometryBuffers {
 const PLANE_TOLERANCE = 0.008;
 
 /** 1 for two pixels on the same plane, falling to 0 across a crease or a depth edge. */
-function getSimilarity({ positions, normals }: GeometryBuffers, index: number, neighborIndex: number): number {
+function getSimilarity(
+  { positions, normals }: GeometryBuffers,
+  index: number,
+  neighborIndex: number,
+): number {
   const normal = normals.get(index);
   const alignment = Math.max(0, dot(normal, normals.get(neighborIndex)) * 8 - 7);
   const planeDistance = Math.abs(dot(normal, subtract(positions.get(neighborIndex), positions.get(index))));
@@ -43,7 +50,11 @@ function filterPass(source: VectorBuffer, geometry: GeometryBuffers, stride: num
     const after = Math.min(pixelCount - 1, index + stride);
     const weightBefore = 0.7 * getSimilarity(geometry, index, before);
     const weightAfter = 0.7 * getSimilarity(geometry, index, after);
-    const sum = addScaled(addScaled(source.get(index), source.get(before), weightBefore), source.get(after), weightAfter);
+    const sum = addScaled(
+      addScaled(source.get(index), source.get(before), weightBefore),
+      source.get(after),
+      weightAfter,
+    );
     result.set(index, scale(sum, 1 / (1 + weightBefore + weightAfter)));
   }
   return result;

@@ -38,13 +38,21 @@ export class LightTransport {
   sampleSunlight(position: Vector, normal: Vector): Vector {
     const cosine = dot(normal, this.sunDirection);
     if (cosine <= 0 || this.sunIntensity === 0) return BLACK;
-    const direction = addScaled(this.sunDirection, sampleSphere(this.getRandom(), this.getRandom()), SUN_ANGULAR_RADIUS);
+    const direction = addScaled(
+      this.sunDirection,
+      sampleSphere(this.getRandom(), this.getRandom()),
+      SUN_ANGULAR_RADIUS,
+    );
     return castRay(this.bvh, position, direction) ? BLACK : scale(SUN_COLOR, this.sunIntensity * cosine);
   }
 
   /** One cosine-weighted sample, chosen by `u` and `v`, of the sky and bounced light that reaches `hit`. */
   sampleAmbientLight(hit: Hit, u: number, v: number, bounceCount = 0): Vector {
-    return this.sampleRadiance(hit.position, normalize(addScaled(hit.normal, sampleSphere(u, v), 0.999)), bounceCount);
+    return this.sampleRadiance(
+      hit.position,
+      normalize(addScaled(hit.normal, sampleSphere(u, v), 0.999)),
+      bounceCount,
+    );
   }
 
   sampleRadiance(origin: Vector, direction: Vector, bounceCount = 0): Vector {
@@ -56,7 +64,9 @@ export class LightTransport {
 
   private getCachedIrradiance(hit: Hit, bounceCount: number): Vector {
     const { position, normal } = hit;
-    const cell = (Math.floor(position.x / CACHE_CELL_SIZE) * 256 + Math.floor(position.y / CACHE_CELL_SIZE)) * 256 + Math.floor(position.z / CACHE_CELL_SIZE);
+    const cell =
+      (Math.floor(position.x / CACHE_CELL_SIZE) * 256 + Math.floor(position.y / CACHE_CELL_SIZE)) * 256 +
+      Math.floor(position.z / CACHE_CELL_SIZE);
     const key = (cell * 27 + Math.round(normal.x) * 9 + Math.round(normal.y) * 3 + Math.round(normal.z)) | 0;
     let entry = this.cache.get(key);
     if (!entry) {

@@ -30,7 +30,10 @@ export function createGrid(material: Material, rows: Vector[][]): Mesh {
   const vertexRows = rows.map((row, rowIndex) =>
     row.map((position, column) => {
       const tangent = subtract(row[column + 1] ?? position, row[column - 1] ?? position);
-      const bitangent = subtract(rows[rowIndex + 1]?.[column] ?? position, rows[rowIndex - 1]?.[column] ?? position);
+      const bitangent = subtract(
+        rows[rowIndex + 1]?.[column] ?? position,
+        rows[rowIndex - 1]?.[column] ?? position,
+      );
       return { position, normal: normalize(cross(tangent, bitangent)) };
     }),
   );
@@ -48,7 +51,12 @@ function getAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
 }
 
 /** Samples `getPoint` over the unit square. */
-export function createSurface(material: Material, columnCount: number, rowCount: number, getPoint: (u: number, v: number) => Point): Mesh {
+export function createSurface(
+  material: Material,
+  columnCount: number,
+  rowCount: number,
+  getPoint: (u: number, v: number) => Point,
+): Mesh {
   const rows = range(rowCount + 1).map((row) =>
     range(columnCount + 1).map((column) => createVector(...getPoint(column / columnCount, row / rowCount))),
   );
@@ -75,7 +83,11 @@ export function createLathe(material: Material, profile: Profile, extraWidth = 0
       const centerZ = (Math.sign(-Math.cos(middleAngle)) * extraDepth * factor) / 2;
       return range(segmentCount + 1).map((segment) => {
         const angle = ((quadrant + segment / segmentCount) * Math.PI) / 2;
-        return createVector(centerX + (radius + EPSILON) * Math.sin(angle), y, centerZ - (radius + EPSILON) * Math.cos(angle));
+        return createVector(
+          centerX + (radius + EPSILON) * Math.sin(angle),
+          y,
+          centerZ - (radius + EPSILON) * Math.cos(angle),
+        );
       });
     });
     return extraWidth > 0 ? [...ring.slice(-1), ...ring] : ring;
@@ -88,7 +100,9 @@ export function smoothProfile(profile: Profile): Profile {
   const cutCorners = (points: Profile): Profile => [
     ...points.slice(0, 1),
     ...getAdjacentPairs(points).flatMap(([[radius0, y0], [radius1, y1]]) =>
-      [0.25, 0.75].map((weight) => [radius0 + (radius1 - radius0) * weight, y0 + (y1 - y0) * weight] as const),
+      [0.25, 0.75].map(
+        (weight) => [radius0 + (radius1 - radius0) * weight, y0 + (y1 - y0) * weight] as const,
+      ),
     ),
     ...points.slice(-1),
   ];
@@ -96,13 +110,26 @@ export function smoothProfile(profile: Profile): Profile {
 }
 
 /** A box standing on the origin, with `cornerRadius` in plan and `edgeRadius` on its top and bottom edges. */
-export function createSlab(material: Material, [width, height, depth]: Point, cornerRadius: number, edgeRadius = 0.004): Mesh {
+export function createSlab(
+  material: Material,
+  [width, height, depth]: Point,
+  cornerRadius: number,
+  edgeRadius = 0.004,
+): Mesh {
   const arc = range(4).map((step) => {
     const angle = (step * Math.PI) / 6;
-    return [cornerRadius + EPSILON - edgeRadius * (1 - Math.sin(angle)), edgeRadius * (1 - Math.cos(angle))] as const;
+    return [
+      cornerRadius + EPSILON - edgeRadius * (1 - Math.sin(angle)),
+      edgeRadius * (1 - Math.cos(angle)),
+    ] as const;
   });
   const upperArc = arc.map(([radius, y]) => [radius, height - y] as const).reverse();
-  return createLathe(material, [[0, 0], ...arc, ...upperArc, [0, height]], width - 2 * cornerRadius, depth - 2 * cornerRadius);
+  return createLathe(
+    material,
+    [[0, 0], ...arc, ...upperArc, [0, height]],
+    width - 2 * cornerRadius,
+    depth - 2 * cornerRadius,
+  );
 }
 
 export function createCylinder(material: Material, radius: number, height: number): Mesh {
@@ -110,7 +137,13 @@ export function createCylinder(material: Material, radius: number, height: numbe
 }
 
 export function createSphere(material: Material, radius: number): Mesh {
-  return createLathe(material, range(15).map((step) => [radius * Math.sin((step * Math.PI) / 14), -radius * Math.cos((step * Math.PI) / 14)]));
+  return createLathe(
+    material,
+    range(15).map((step) => [
+      radius * Math.sin((step * Math.PI) / 14),
+      -radius * Math.cos((step * Math.PI) / 14),
+    ]),
+  );
 }
 
 /** Sweeps a circle along `path`. */
@@ -123,7 +156,14 @@ export function createTube(material: Material, radius: number, path: Point[]): M
     return range(9).map((step) => {
       const cosine = radius * Math.cos((step * Math.PI) / 4);
       const sine = radius * Math.sin((step * Math.PI) / 4);
-      return add(center, createVector(side.x * cosine + up.x * sine, side.y * cosine + up.y * sine, side.z * cosine + up.z * sine));
+      return add(
+        center,
+        createVector(
+          side.x * cosine + up.x * sine,
+          side.y * cosine + up.y * sine,
+          side.z * cosine + up.z * sine,
+        ),
+      );
     });
   });
   return createGrid(material, rows);
@@ -135,7 +175,11 @@ export function transformMesh(mesh: Mesh, offset: Point, yaw = 0, pitch = 0): Me
   const rotateVector = ({ x, y, z }: Vector): Vector => {
     const pitchedZ = y * Math.sin(pitch) + z * Math.cos(pitch);
     const pitchedY = y * Math.cos(pitch) - z * Math.sin(pitch);
-    return createVector(x * Math.cos(yaw) + pitchedZ * Math.sin(yaw), pitchedY, pitchedZ * Math.cos(yaw) - x * Math.sin(yaw));
+    return createVector(
+      x * Math.cos(yaw) + pitchedZ * Math.sin(yaw),
+      pitchedY,
+      pitchedZ * Math.cos(yaw) - x * Math.sin(yaw),
+    );
   };
   const transformVertex = ({ position, normal }: Vertex): Vertex => ({
     position: add(rotateVector(position), translation),

@@ -1,7 +1,21 @@
 import type { Sharp } from 'sharp';
 import { createImage } from '../image-file';
 import { sampleFractalNoise } from '../noise';
-import { add, addScaled, createVector, cross, dot, getFraction, mix, multiply, normalize, scale, smoothStep, subtract, type Vector } from '../vector';
+import {
+  add,
+  addScaled,
+  createVector,
+  cross,
+  dot,
+  getFraction,
+  mix,
+  multiply,
+  normalize,
+  scale,
+  smoothStep,
+  subtract,
+  type Vector,
+} from '../vector';
 import { castRay, type Hit } from './cast-ray';
 import { denoise, VectorBuffer } from './denoise';
 import { BLACK, LightTransport, sampleSphere } from './light-transport';
@@ -37,7 +51,11 @@ function getSurface({ position, normal, material: { texture, color, gloss } }: H
   if (texel.gloss < 0.7) return { color: texel.color, gloss: texel.gloss, normal };
   const slopeU = (texel.height - texture(u + BUMP_STEP, v).height) / BUMP_STEP;
   const slopeV = (texel.height - texture(u, v + BUMP_STEP).height) / BUMP_STEP;
-  return { color: texel.color, gloss: texel.gloss, normal: normalize(addScaled(addScaled(normal, axisU, slopeU), axisV, slopeV)) };
+  return {
+    color: texel.color,
+    gloss: texel.gloss,
+    normal: normalize(addScaled(addScaled(normal, axisU, slopeU), axisV, slopeV)),
+  };
 }
 
 function reflectRay(direction: Vector, normal: Vector): Vector {
@@ -51,7 +69,11 @@ function getEmission({ material, normal }: Hit, direction: Vector): Vector {
 
 /** Out-of-focus trees, as seen through a window. */
 function getBackdropColor({ x, y, z }: Vector): Vector {
-  const foliage = smoothStep(-0.15, 0.25, sampleFractalNoise(Math.atan2(x, -z) * 16, y * 16, 4) + 0.16 - y * 0.9);
+  const foliage = smoothStep(
+    -0.15,
+    0.25,
+    sampleFractalNoise(Math.atan2(x, -z) * 16, y * 16, 4) + 0.16 - y * 0.9,
+  );
   return mix(createVector(0.95, 1, 1.05), createVector(0.16, 0.24, 0.1), foliage ** 0.5);
 }
 
@@ -60,15 +82,27 @@ function toneMapChannel(value: number): number {
   return (value * (2.51 * value + 0.03)) / (value * (2.43 * value + 0.59) + 0.14);
 }
 
-function createBuffers(width: number, height: number): Record<'positions' | 'normals' | 'albedo' | 'sunlight' | 'ambient' | 'specular', VectorBuffer> {
+function createBuffers(
+  width: number,
+  height: number,
+): Record<'positions' | 'normals' | 'albedo' | 'sunlight' | 'ambient' | 'specular', VectorBuffer> {
   const createBuffer = (): VectorBuffer => new VectorBuffer(width, height);
-  return { positions: createBuffer(), normals: createBuffer(), albedo: createBuffer(), sunlight: createBuffer(), ambient: createBuffer(), specular: createBuffer() };
+  return {
+    positions: createBuffer(),
+    normals: createBuffer(),
+    albedo: createBuffer(),
+    sunlight: createBuffer(),
+    ambient: createBuffer(),
+    specular: createBuffer(),
+  };
 }
 
 function sampleReflection(transport: LightTransport, hit: Hit, surface: Surface, direction: Vector): Vector {
   if (surface.gloss < 0.2) return BLACK;
   const jitter = sampleSphere(transport.getRandom(), transport.getRandom());
-  const reflected = normalize(addScaled(reflectRay(direction, surface.normal), jitter, 0.02 + 0.2 * (1 - surface.gloss) ** 2));
+  const reflected = normalize(
+    addScaled(reflectRay(direction, surface.normal), jitter, 0.02 + 0.2 * (1 - surface.gloss) ** 2),
+  );
   const radiance = transport.sampleRadiance(hit.position, reflected);
   if (hit.material.kind === 'metal') return multiply(radiance, scale(surface.color, 0.7));
   const fresnel = 0.035 + 0.8 * (1 - Math.abs(dot(direction, surface.normal))) ** 5;
@@ -91,7 +125,13 @@ export function renderScene(scene: Scene, width: number, height: number, sampleC
   for (let index = 0; index < width * height; index++) {
     const column = index % width;
     const row = Math.floor(index / width);
-    let direction = normalize(addScaled(addScaled(forward, right, (column - width / 2 + 0.37) * pixelSize), up, (horizonRow - row - 0.41) * pixelSize));
+    let direction = normalize(
+      addScaled(
+        addScaled(forward, right, (column - width / 2 + 0.37) * pixelSize),
+        up,
+        (horizonRow - row - 0.41) * pixelSize,
+      ),
+    );
     let hit = castRay(transport.bvh, eye, direction);
     if (hit?.material.kind === 'mirror') {
       direction = reflectRay(direction, hit.normal);
@@ -99,14 +139,21 @@ export function renderScene(scene: Scene, width: number, height: number, sampleC
     }
     if (!hit || hit.material.kind === 'emitter') {
       buffers.albedo.set(index, WHITE);
-      buffers.sunlight.set(index, hit ? getEmission(hit, direction) : scale(getBackdropColor(direction), scene.skyIntensity));
+      buffers.sunlight.set(
+        index,
+        hit ? getEmission(hit, direction) : scale(getBackdropColor(direction), scene.skyIntensity),
+      );
       continue;
     }
     const surface = getSurface(hit);
     const firstSample = (column + row * 1031) * sampleCount;
     let ambient = BLACK;
     for (let sample = firstSample; sample < firstSample + sampleCount; sample++) {
-      const light = transport.sampleAmbientLight(hit, getFraction(sample * SEQUENCE_STEP_U), getFraction(sample * SEQUENCE_STEP_V));
+      const light = transport.sampleAmbientLight(
+        hit,
+        getFraction(sample * SEQUENCE_STEP_U),
+        getFraction(sample * SEQUENCE_STEP_V),
+      );
       ambient = addScaled(ambient, light, 1 / sampleCount);
     }
     const sunlight = transport.sampleSunlight(hit.position, surface.normal);

@@ -17,7 +17,15 @@ interface RoomOptions {
 }
 
 /** A room with its back wall at z = 0 and three windows on the left. A doorway behind the camera adds fill light. */
-export function createRoom({ width, height, floor, backWall, sideWall, sillHeight, paneRowCount }: RoomOptions): Mesh {
+export function createRoom({
+  width,
+  height,
+  floor,
+  backWall,
+  sideWall,
+  sillHeight,
+  paneRowCount,
+}: RoomOptions): Mesh {
   const left = -width / 2;
   const outer = left - WALL_THICKNESS;
   const head = height - 0.3;
@@ -47,7 +55,12 @@ export function createRoom({ width, height, floor, backWall, sideWall, sillHeigh
 }
 
 /** One bay of an arcade, centred on x = 0, between z = 0 and `depth`. */
-export function createArchBay(material: Material, [width, height, depth]: [number, number, number], radius: number, springHeight: number): Mesh {
+export function createArchBay(
+  material: Material,
+  [width, height, depth]: [number, number, number],
+  radius: number,
+  springHeight: number,
+): Mesh {
   const getX = (u: number): number => radius * Math.cos(u * Math.PI);
   const getY = (u: number): number => springHeight + radius * Math.sin(u * Math.PI);
   return [
@@ -73,7 +86,11 @@ export function createMirror(width: number, height: number): Mesh {
   const radius = width / 2;
   const glass = createSurface(MIRROR, 32, 1, (u, v) => {
     const angle = u * Math.PI;
-    return [radius * Math.cos(angle), (v * 2 - 1) * (height / 2 - radius + radius * Math.sin(angle) + 0.001), 0.032];
+    return [
+      radius * Math.cos(angle),
+      (v * 2 - 1) * (height / 2 - radius + radius * Math.sin(angle) + 0.001),
+      0.032,
+    ];
   });
   const frame = createSlab(BRASS, [width + 0.03, 0.03, height + 0.03], radius + 0.015);
   return [...glass, ...transformMesh(frame, [0, 0, 0], 0, Math.PI / 2)];

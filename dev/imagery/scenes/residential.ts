@@ -2,20 +2,62 @@ import { createSolid } from '../renderer/material';
 import { createBlock, createCylinder, createSlab, transformMesh } from '../renderer/mesh';
 import type { Scene } from '../renderer/scene';
 import { createCurtain, createMirror, createRoom } from './architecture';
-import { createArtwork, createBookStack, createBranchVase, createPottedTree, createShelf, createVase } from './decor';
-import { createBasin, createDomePendant, createGlobePendant, createPaperLantern, createShadeLamp, createTap } from './fixtures';
-import { createBed, createCabinets, createCounter, createPedestalTable, createSofa, createStool, createTable } from './furniture';
-import { BLACK_STEEL, BRASS, CLAY, createFabric, FINISHES, LED_STRIP, PORCELAIN, WHITE_PAINT } from './palette';
+import {
+  createArtwork,
+  createBookStack,
+  createBranchVase,
+  createPottedTree,
+  createShelf,
+  createVase,
+} from './decor';
+import {
+  createBasin,
+  createDomePendant,
+  createGlobePendant,
+  createPaperLantern,
+  createShadeLamp,
+  createTap,
+} from './fixtures';
+import {
+  createBed,
+  createCabinets,
+  createCounter,
+  createPedestalTable,
+  createSofa,
+  createStool,
+  createTable,
+} from './furniture';
+import {
+  BLACK_STEEL,
+  BRASS,
+  CLAY,
+  createFabric,
+  FINISHES,
+  LED_STRIP,
+  PORCELAIN,
+  WHITE_PAINT,
+} from './palette';
 
 export function createLivingRoom(): Scene {
   const { oakHerringbone, ivoryPlaster, reededOak, walnutVeneer } = FINISHES;
   return {
     meshes: [
-      createRoom({ width: 5.8, height: 2.9, floor: oakHerringbone, backWall: ivoryPlaster, sideWall: WHITE_PAINT, sillHeight: 0.1, paneRowCount: 1 }),
+      createRoom({
+        width: 5.8,
+        height: 2.9,
+        floor: oakHerringbone,
+        backWall: ivoryPlaster,
+        sideWall: WHITE_PAINT,
+        sillHeight: 0.1,
+        paneRowCount: 1,
+      }),
       createBlock(reededOak, [1.35, 0, 0], [2.9, 2.9, 0.04]),
       transformMesh(createCurtain(createSolid('#f0ebe0'), 0.6, 2.86), [-2.8, 0, 0.65], Math.PI / 2),
       transformMesh(createSlab(createFabric('#c4b7a0'), [2.9, 0.014, 1.7], 0.03), [-0.3, 0, 1.6]),
-      transformMesh(createSofa(createFabric('#5c7563'), 3, ['#e8dfcc', '#c07c4c', '#d2b37c']), [-0.35, 0, 0.62]),
+      transformMesh(
+        createSofa(createFabric('#5c7563'), 3, ['#e8dfcc', '#c07c4c', '#d2b37c']),
+        [-0.35, 0, 0.62],
+      ),
       createArtwork(-0.85, 1.75, 0.78, ['#c9784a', '#3a3d3b']),
       createArtwork(0.15, 1.75, 0.78, ['#d9b36c', '#a85b3c']),
       transformMesh(createTable(walnutVeneer, [1.3, 0.36, 0.65]), [-0.4, 0, 1.95]),
@@ -28,7 +70,10 @@ export function createLivingRoom(): Scene {
       transformMesh(createPottedTree(2, CLAY), [-2.2, 0, 0.55]),
     ],
     camera: { position: [0.6, 1.15, 5.6], target: [-0.3, 1.15, 0], fieldOfView: 58 },
-    sunDirection: [-1, 0.5, 0.55], sunIntensity: 3.0, skyIntensity: 2.6, exposure: 0.28,
+    sunDirection: [-1, 0.5, 0.55],
+    sunIntensity: 3.0,
+    skyIntensity: 2.6,
+    exposure: 0.28,
   };
 }
 
@@ -37,14 +82,27 @@ export function createKitchen(): Scene {
   const sagePaint = createSolid('#7f957f', 0.25);
   return {
     meshes: [
-      createRoom({ width: 5.4, height: 2.8, floor: ashPlank, backWall: ivoryZellige, sideWall: WHITE_PAINT, sillHeight: 0.9, paneRowCount: 2 }),
+      createRoom({
+        width: 5.4,
+        height: 2.8,
+        floor: ashPlank,
+        backWall: ivoryZellige,
+        sideWall: WHITE_PAINT,
+        sillHeight: 0.9,
+        paneRowCount: 2,
+      }),
       transformMesh(createCabinets(sagePaint, 7, 0.87, 0.6), [-2.7, 0, 0]),
       createBlock(whiteMarble, [-2.7, 0.87, 0], [1.5, 0.91, 0.63]),
       transformMesh(createCabinets(oakVeneer, 2, 2.8, 0.64), [1.5, 0, 0]),
-      ...[1.5, 1.92].map((y, index) => transformMesh(createShelf(oakVeneer, 1.9, index + 31, 0.2), [-2.5, y, 0])),
+      ...[1.5, 1.92].map((y, index) =>
+        transformMesh(createShelf(oakVeneer, 1.9, index + 31, 0.2), [-2.5, y, 0]),
+      ),
       transformMesh(createSlab(WHITE_PAINT, [0.95, 1.1, 0.9], 0.12), [0.55, 1.7, 0]),
       createBlock(BLACK_STEEL, [0.2, 0.91, 0.08], [0.9, 0.92, 0.56]),
-      transformMesh(createSlab(createSolid('#b5532f', 0.9), [0.26, 0.13, 0.26], 0.13, 0.025), [0.42, 0.92, 0.35]),
+      transformMesh(
+        createSlab(createSolid('#b5532f', 0.9), [0.26, 0.13, 0.26], 0.13, 0.025),
+        [0.42, 0.92, 0.35],
+      ),
       transformMesh(createTap(0.28), [-1.5, 0.91, 0.12]),
       transformMesh(createCounter(reededOak, whiteMarble, [2.5, 0.92, 0.95], 0.2), [-0.2, 0, 2]),
       transformMesh(createBranchVase(0.7), [-0.95, 0.92, 1.95]),
@@ -53,15 +111,27 @@ export function createKitchen(): Scene {
       ...[-0.75, 0.35].map((x) => transformMesh(createDomePendant(BRASS, 0.19), [x, 1.92, 2])),
     ],
     camera: { position: [1.2, 1.3, 6.2], target: [-0.45, 1.3, 0], fieldOfView: 54 },
-    sunDirection: [-1, 0.42, 0.5], sunIntensity: 3.0, skyIntensity: 2.8, exposure: 0.30,
+    sunDirection: [-1, 0.42, 0.5],
+    sunIntensity: 3.0,
+    skyIntensity: 2.8,
+    exposure: 0.3,
   };
 }
 
 export function createBathroom(): Scene {
-  const { greyTerrazzo, indigoTile, ivoryPlaster, travertineTile, reededOak, whiteMarble, oakVeneer } = FINISHES;
+  const { greyTerrazzo, indigoTile, ivoryPlaster, travertineTile, reededOak, whiteMarble, oakVeneer } =
+    FINISHES;
   return {
     meshes: [
-      createRoom({ width: 4.6, height: 2.7, floor: greyTerrazzo, backWall: travertineTile, sideWall: ivoryPlaster, sillHeight: 0.7, paneRowCount: 2 }),
+      createRoom({
+        width: 4.6,
+        height: 2.7,
+        floor: greyTerrazzo,
+        backWall: travertineTile,
+        sideWall: ivoryPlaster,
+        sillHeight: 0.7,
+        paneRowCount: 2,
+      }),
       createBlock(indigoTile, [0.1, 0, 0], [2.3, 2.7, 0.03]),
       transformMesh(createBasin(PORCELAIN, 0.42, 0.6, 0.9), [-1.1, 0, 0.75]),
       transformMesh(createTap(0.85), [-1.1, 0, 0.22]),
@@ -80,7 +150,10 @@ export function createBathroom(): Scene {
       transformMesh(createPottedTree(1.6, CLAY), [-1.9, 0, 1.55]),
     ],
     camera: { position: [0.5, 1.15, 4.7], target: [-0.05, 1.15, 0], fieldOfView: 58 },
-    sunDirection: [-1, 0.5, 0.6], sunIntensity: 2.6, skyIntensity: 2.8, exposure: 0.25,
+    sunDirection: [-1, 0.5, 0.6],
+    sunIntensity: 2.6,
+    skyIntensity: 2.8,
+    exposure: 0.25,
   };
 }
 
@@ -88,7 +161,15 @@ export function createHotelBedroom(): Scene {
   const { ashPlank, reededWalnut, ivoryPlaster, travertine, walnutVeneer } = FINISHES;
   return {
     meshes: [
-      createRoom({ width: 5.4, height: 2.8, floor: ashPlank, backWall: ivoryPlaster, sideWall: ivoryPlaster, sillHeight: 0.1, paneRowCount: 1 }),
+      createRoom({
+        width: 5.4,
+        height: 2.8,
+        floor: ashPlank,
+        backWall: ivoryPlaster,
+        sideWall: ivoryPlaster,
+        sillHeight: 0.1,
+        paneRowCount: 1,
+      }),
       createBlock(reededWalnut, [-2.7, 0, 0], [2.7, 1.35, 0.14]),
       createBlock(walnutVeneer, [-2.7, 1.35, 0.12], [2.7, 1.39, 0.15]),
       createBlock(LED_STRIP, [-2.7, 1.35, 0.04], [2.7, 1.355, 0.09]),
@@ -105,6 +186,9 @@ export function createHotelBedroom(): Scene {
       transformMesh(createSofa(createFabric('#66775f'), 1, ['#e8dfcc']), [-1.85, 0, 1.9], 0.8),
     ],
     camera: { position: [1.7, 1.2, 5.3], target: [-0.25, 1.2, 0], fieldOfView: 56 },
-    sunDirection: [-1, 0.45, 0.35], sunIntensity: 2.1, skyIntensity: 1.7, exposure: 0.24,
+    sunDirection: [-1, 0.45, 0.35],
+    sunIntensity: 2.1,
+    skyIntensity: 1.7,
+    exposure: 0.24,
   };
 }
