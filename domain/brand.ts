@@ -76,6 +76,11 @@ export function isBrandLinkable(brand: Pick<Brand, 'id'>): boolean {
   return idSchema.safeParse(brand.id).success;
 }
 
+/** Drops the ids of brands that the operator has deleted, which would otherwise count toward the link limit. */
+export function getExistingBrandIds(brandIds: readonly string[], brands: readonly Brand[]): string[] {
+  return brandIds.filter((brandId) => brands.some((brand) => brand.id === brandId));
+}
+
 export interface BrandFilter {
   category: Category | null;
   searchText: string;

@@ -25,6 +25,11 @@ export function getThumbnailPath(imagePath: string): string {
   return imagePath.replace(/(?:\.thumb)?\.jpg$/, '.thumb.jpg');
 }
 
+/** Reverses `getThumbnailPath`. */
+export function getFullImagePath(thumbnailPath: string): string {
+  return thumbnailPath.replace(/\.thumb\.jpg$/, '.jpg');
+}
+
 /** Returns the document that owns `path`, or `null` when `path` is not a well-formed storage path. */
 export function parseStoragePath(path: string): StorageLocation | null {
   const [, brandId] = BRAND_FILE_PATH.exec(path) ?? [];

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageLoadEventData } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -14,6 +14,7 @@ interface StoredImageProps {
   /** Shown when there is no image. The default is an icon. */
   fallback?: ReactNode;
   contentFit?: ImageContentFit;
+  onLoad?: (event: ImageLoadEventData) => void;
   /** Sets the size and the corner radius. */
   style?: StyleProp<ViewStyle>;
 }
@@ -24,6 +25,7 @@ export function StoredImage({
   thumbnailPath = null,
   fallback,
   contentFit = 'cover',
+  onLoad,
   style,
 }: StoredImageProps): ReactNode {
   const { colors } = useTheme();
@@ -50,6 +52,7 @@ export function StoredImage({
           contentFit={contentFit}
           cachePolicy="memory-disk"
           transition={120}
+          onLoad={onLoad}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />

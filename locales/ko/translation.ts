@@ -24,6 +24,7 @@ import reports from './reports.json';
 import selections from './selections.json';
 import settings from './settings.json';
 import validation from './validation.json';
+import viewer from './viewer.json';
 import wallet from './wallet.json';
 
 export const koTranslation = {
@@ -53,5 +54,6 @@ export const koTranslation = {
   selections,
   settings,
   validation,
+  viewer,
   wallet,
 };
