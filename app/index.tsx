@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ProfileUnavailableScreen } from '@/components/root/ProfileUnavailableScreen';
 import { StartupScreen } from '@/components/root/StartupScreen';
 import { useSession } from '@/contexts/SessionContext';
 
@@ -15,7 +16,8 @@ export default function IndexRoute(): ReactNode {
     case 'ready':
       return <Redirect href={session.user.role === 'designer' ? '/designer/projects' : '/rep/feed'} />;
     case 'loadingProfile':
-    case 'profileUnavailable':
       return <StartupScreen />;
+    case 'profileUnavailable':
+      return <ProfileUnavailableScreen />;
   }
 }

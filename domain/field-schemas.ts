@@ -85,16 +85,13 @@ export const emailSchema = z
   .regex(/\.[a-z0-9-]{2,}$/, encodeValidationMessage('invalidEmail'));
 
 /** E.164, or `null` for a blank field. */
-export const phoneSchema = z
-  .string()
-  .nullable()
-  .transform((text, context) => {
-    if (text === null || text.trim() === '') return null;
-    const phoneNumber = normalizePhoneNumber(text);
-    if (phoneNumber === null)
-      context.addIssue({ code: 'custom', message: encodeValidationMessage('invalidPhone') });
-    return phoneNumber;
-  });
+export const phoneTextSchema = z.string().transform((text, context) => {
+  if (text.trim() === '') return null;
+  const phoneNumber = normalizePhoneNumber(text);
+  if (phoneNumber === null)
+    context.addIssue({ code: 'custom', message: encodeValidationMessage('invalidPhone') });
+  return phoneNumber;
+});
 
 /** Reduces a value that the back office types in the console to its canonical spelling. */
 export function normalizeConsoleValue(value: unknown): unknown {

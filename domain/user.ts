@@ -6,7 +6,7 @@ import {
   categoriesSchema,
   idSchema,
   optionalTimestampSchema,
-  phoneSchema,
+  phoneTextSchema,
   regionsSchema,
   requiredNameSchema,
   timestampSchema,
@@ -24,7 +24,7 @@ export const profileSchema = z
     role: z.enum(ROLES),
     displayName: requiredNameSchema,
     company: requiredNameSchema,
-    phone: phoneSchema,
+    phone: phoneTextSchema.nullable(),
     regions: regionsSchema.min(1, encodeValidationMessage('regionRequired')),
     categories: categoriesSchema,
     brandIds: z

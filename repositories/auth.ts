@@ -1,6 +1,19 @@
-import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { attemptAsync } from 'es-toolkit';
+import {
+  createUserWithEmailAndPassword,
+  onAuthStateChanged,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
 
+import type { Language } from '@/domain/catalog';
+import type { Credentials } from '@/domain/credentials';
+import { callFunction } from '@/services/firebase/call-function';
 import type { FirebaseClient } from '@/services/firebase/client';
+import { withCodedError } from '@/services/firebase/errors';
 
 export interface Login {
   userId: string;
@@ -24,4 +37,49 @@ export async function getAuthTimeSeconds({ auth }: FirebaseClient): Promise<numb
 
 export function endLogin({ auth }: FirebaseClient): Promise<void> {
   return signOut(auth);
+}
+
+export async function signInWithPassword(
+  { auth }: FirebaseClient,
+  { email, password }: Credentials,
+): Promise<void> {
+  await withCodedError(signInWithEmailAndPassword(auth, email, password));
+}
+
+export async function createAccount(
+  { auth }: FirebaseClient,
+  { email, password }: Credentials,
+  language: Language,
+): Promise<void> {
+  auth.languageCode = language;
+  const { user } = await withCodedError(createUserWithEmailAndPassword(auth, email, password));
+  // The account exists whether or not the mail goes out, so a failure here is not a failed sign-up.
+  await attemptAsync(() => sendEmailVerification(user));
+}
+
+/** With e-mail enumeration protection on, Auth answers the same for known and unknown addresses. */
+export function requestPasswordReset(
+  { auth }: FirebaseClient,
+  email: string,
+  language: Language,
+): Promise<void> {
+  auth.languageCode = language;
+  return withCodedError(sendPasswordResetEmail(auth, email));
+}
+
+export async function requestSignInLink(
+  firebase: FirebaseClient,
+  email: string,
+  language: Language,
+): Promise<void> {
+  await callFunction(firebase, 'requestSignInLink', { email, language });
+}
+
+export async function signInWithLink(
+  firebase: FirebaseClient,
+  code: string,
+): Promise<{ wasPasswordReset: boolean }> {
+  const { customToken, wasPasswordReset } = await callFunction(firebase, 'redeemLink', { code });
+  await withCodedError(signInWithCustomToken(firebase.auth, customToken));
+  return { wasPasswordReset };
 }

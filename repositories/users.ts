@@ -1,6 +1,9 @@
 import { doc, updateDoc } from 'firebase/firestore';
 
+import type { CallableInput } from '@/domain/callables';
 import { userSchema, type User } from '@/domain/user';
+import type { PushRegistration } from '@/services/bindings';
+import { callFunction } from '@/services/firebase/call-function';
 import type { FirebaseClient } from '@/services/firebase/client';
 import { withCodedError } from '@/services/firebase/errors';
 import { createDocumentSource } from '@/services/subscriptions/firestore-sources';
@@ -31,4 +34,23 @@ export function updateUser(
   changes: UserChanges,
 ): Promise<void> {
   return withCodedError(updateDoc(doc(firestore, 'users', userId), changes));
+}
+
+export async function createProfile(
+  firebase: FirebaseClient,
+  input: CallableInput<'createProfile'>,
+): Promise<void> {
+  await callFunction(firebase, 'createProfile', input);
+}
+
+/** A `null` registration stops pushes to the account's phone. */
+export async function registerPushToken(
+  firebase: FirebaseClient,
+  registration: PushRegistration | null,
+): Promise<void> {
+  await callFunction(firebase, 'registerPushToken', { registration });
+}
+
+export async function deleteAccount(firebase: FirebaseClient): Promise<void> {
+  await callFunction(firebase, 'deleteAccount', {});
 }

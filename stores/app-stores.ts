@@ -8,6 +8,7 @@ export interface AppStores {
   preferences: PersistedStore<Preferences>;
   session: PersistedStore<Session>;
   network: StoreApi<{ isConnected: boolean }>;
+  push: StoreApi<{ isRefused: boolean }>;
 }
 
 export function createAppStores(): AppStores {
@@ -15,5 +16,6 @@ export function createAppStores(): AppStores {
     preferences: createPreferencesStore(),
     session: createSessionStore(),
     network: createStore<{ isConnected: boolean }>(() => ({ isConnected: true })),
+    push: createStore<{ isRefused: boolean }>(() => ({ isRefused: false })),
   };
 }

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import * as z from 'zod';
 
-import { LANGUAGES } from '@/domain/catalog';
+import { LANGUAGES, type Language } from '@/domain/catalog';
 
 import { createPersistedStore, type PersistedStore } from './persisted-store';
 
@@ -12,7 +12,11 @@ const preferencesSchema = z.object({
 /** Settings of this phone, which apply before sign-in too. */
 export type Preferences = z.output<typeof preferencesSchema>;
 
+export function getDeviceLanguage(): Language {
+  return getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+}
+
 export function createPreferencesStore(): PersistedStore<Preferences> {
-  const language = getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+  const language = getDeviceLanguage();
   return createPersistedStore('preferences', preferencesSchema, { themePreference: 'system', language });
 }

@@ -7,6 +7,7 @@ import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { PortalHost } from '@/components/ui/PortalHost';
 import { useSession } from '@/contexts/SessionContext';
 
+import { AccountEffects } from './AccountEffects';
 import { StartupScreen } from './StartupScreen';
 
 /** Gives each session phase its routes. A route that the phase does not allow redirects to the index route. */
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="(shared)" />
           </Stack.Protected>
         </ScreenStack>
+        {role !== null && <AccountEffects />}
       </PortalHost>
     </ConfirmProvider>
   );

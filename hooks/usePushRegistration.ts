@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useBindings } from '@/contexts/BindingsContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useStores } from '@/contexts/StoresContext';
+import { registerPushToken } from '@/repositories/users';
+
+import { useIsOffline } from './useIsOffline';
+
+/** Sends this phone's push token to the server on sign-in, on reconnecting and on returning to the app. */
+export function usePushRegistration(): void {
+  const { t } = useTranslation();
+  const { firebase, pushService } = useBindings();
+  const { push } = useStores();
+  const user = useCurrentUser();
+  const isOffline = useIsOffline();
+
+  const registerDevice = useEffectEvent(async () => {
+    const registration = await pushService.register({
+      priority: t('inbox.channels.priority'),
+      default: t('inbox.channels.default'),
+    });
+    push.setState({ isRefused: registration === null });
+    if (registration !== null && registration.token !== user.pushToken)
+      await registerPushToken(firebase, registration);
+  });
+
+  useEffect(() => {
+    if (isOffline) return undefined;
+    // The inbox works without pushes, and the next occasion tries again.
+    const attemptRegistration = (): void => void registerDevice().catch(() => undefined);
+    attemptRegistration();
+    const subscription = AppState.addEventListener('change', (state) => {
+      // Android's permission dialog itself changes the state, so a refusal must not ask again here.
+      if (state === 'active' && !push.getState().isRefused) attemptRegistration();
+    });
+    return () => subscription.remove();
+  }, [isOffline, push, user.id]);
+}
+
+export function useIsPushRefused(): boolean {
+  return useStore(useStores().push, (state) => state.isRefused);
+}
