@@ -24,8 +24,8 @@ export interface FloorPlan {
 const INK = '#2b302d';
 const FONT = 'font-family="Noto Sans CJK KR, sans-serif"';
 const FINISH_PATTERNS = `
-  <pattern id="wood" width="2400" height="360" patternUnits="userSpaceOnUse"><path d="M0 0h2400v360H0z" fill="#f4ead9"/><path d="M0 5h2400M0 185h2400M400 0v180M1600 180v180" stroke="#dccbae" stroke-width="10"/></pattern>
-  <pattern id="tile" width="400" height="400" patternUnits="userSpaceOnUse"><path d="M0 0h400v400H0z" fill="#e8f0ec"/><path d="M0 5h400M5 0v400" stroke="#c3d3cb" stroke-width="10"/></pattern>`;
+  <pattern id="wood" width="2400" height="360" patternUnits="userSpaceOnUse"><path d="M0 0h2400v360H0z" fill="#f4ead9" stroke="none"/><path d="M0 5h2400M0 185h2400M400 0v180M1600 180v180" stroke="#dccbae" stroke-width="10"/></pattern>
+  <pattern id="tile" width="400" height="400" patternUnits="userSpaceOnUse"><path d="M0 0h400v400H0z" fill="#e8f0ec" stroke="none"/><path d="M0 5h400M5 0v400" stroke="#c3d3cb" stroke-width="10"/></pattern>`;
 
 function drawRectangle([x, y, width, height]: Rectangle, attributes = 'rx="50"'): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" ${attributes}/>`;
