@@ -29,6 +29,7 @@ export const LIMITS = {
   signInLinksPerHour: 5,
   signInLinkMinutes: 15,
   publishesPerDay: 30,
+  reportsPerDay: 20,
   pendingRechargeCount: 3,
   cancellationRefundHours: 24,
   unopenedProposalHours: 48,

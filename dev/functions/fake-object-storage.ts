@@ -23,8 +23,10 @@ export function createFakeObjectStorage(): FakeObjectStorage {
       signedRequests.push(request);
       return Promise.resolve(`fake-storage://${request.operation}/${request.path}`);
     },
-    listObjects(prefix) {
-      const matches = [...objects].filter(([path]) => path.startsWith(prefix));
+    listObjects(prefix, startAfter = '') {
+      const matches = [...objects]
+        .filter(([path]) => path.startsWith(prefix) && path > startAfter)
+        .sort(([left], [right]) => (left < right ? -1 : 1));
       return Readable.from(matches.map(([path, modifiedAt]) => ({ path, modifiedAt })));
     },
     removeObjects(paths) {

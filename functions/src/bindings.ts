@@ -11,7 +11,8 @@ export interface StoredObject {
 export interface ObjectStorage {
   /** An upload URL accepts only the `mime` and `byteLength` of `request`. */
   signUrl: (request: MediaRequest, expiresInSeconds: number) => Promise<string>;
-  listObjects: (prefix: string) => AsyncIterable<StoredObject>;
+  /** Yields in path order, beginning after the path `startAfter`. */
+  listObjects: (prefix: string, startAfter?: string) => AsyncIterable<StoredObject>;
   /** A path that holds no object is not an error. */
   removeObjects: (paths: readonly string[]) => Promise<void>;
 }
@@ -47,6 +48,8 @@ export interface ServerConfig {
   operatorEmail: string;
   /** The address of the `openSignInLink` function, without a query. */
   signInLinkUrl: string;
+  /** The app's sign-in route, without a query. The page of `openSignInLink` opens it. */
+  appSignInUrl: string;
 }
 
 /** Everything outside Firebase that the functions use. An entry point hands it to `createFunctions`. */
