@@ -13,7 +13,7 @@ async function writeMatches<Model, Stored extends DocumentData>(
   query: Query<Model, Stored>,
   write: (batch: WriteBatch, reference: DocumentReference) => void,
 ): Promise<void> {
-  for await (const page of readPages(query.withConverter(null))) {
+  for await (const page of readPages<DocumentData, DocumentData>(query.withConverter(null))) {
     const batch = query.firestore.batch();
     for (const { ref } of page) write(batch, ref);
     await batch.commit();
