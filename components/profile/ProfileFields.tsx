@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { BrandPickerField } from '@/components/brands/BrandPickerField';
 import { MultiCategoryField } from '@/components/form/CategoryField';
 import { Field } from '@/components/form/Field';
 import { MultiRegionField } from '@/components/form/RegionField';
@@ -80,6 +81,9 @@ function RepFields({ control }: { control: ProfileControl }): ReactNode {
         isRequired
       >
         <MultiRegionField control={control} name="regions" label={t('profile.regions')} isLabelHidden />
+      </SectionCard>
+      <SectionCard icon="pricetags-outline" title={t('profile.brands')} caption={t('profile.brandsCaption')}>
+        <BrandPickerField control={control} name="brandIds" label={t('profile.brands')} isLabelHidden />
       </SectionCard>
     </>
   );
