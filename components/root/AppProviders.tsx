@@ -16,6 +16,8 @@ import { useSessionState } from '@/hooks/useSessionState';
 import { createI18n } from '@/locales/create-i18n';
 import type { Account } from '@/stores/session-store';
 
+import { DraftsProvider } from './DraftsProvider';
+
 interface ProviderProps {
   children: ReactNode;
 }
@@ -59,7 +61,9 @@ function AccountProvider({ children }: ProviderProps): ReactNode {
   const { account, registry } = useAccountRegistry();
   return (
     <RegistryContext value={registry}>
-      <SessionProvider account={account}>{children}</SessionProvider>
+      <SessionProvider account={account}>
+        <DraftsProvider>{children}</DraftsProvider>
+      </SessionProvider>
     </RegistryContext>
   );
 }
