@@ -98,5 +98,9 @@ export function createGlobePendantScene(): Scene {
 }
 
 export function createLanternScene(): Scene {
-  return createLampScene(FINISHES.sageLimewash, [createPaperLantern(0.33)]);
+  return {
+    ...createLampScene(FINISHES.sageLimewash, [createPaperLantern(0.33)]),
+    skyIntensity: 0.12,
+    exposure: 0.15,
+  };
 }
