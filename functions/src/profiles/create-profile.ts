@@ -7,16 +7,22 @@ import { defineCallable, type Login } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/reads';
 
-/** An ID token outlives its account by up to an hour, and there is no profile yet to record that. */
-async function assertAuthUserActive(context: ServerContext, login: Login): Promise<void> {
+/**
+ * Returns the time, in epoch seconds, at which Auth last revoked the user's logins. An ID token outlives that
+ * by up to an hour, so this also refuses a login that is revoked, disabled or deleted.
+ */
+async function readSessionsValidAfter(context: ServerContext, login: Login): Promise<number> {
   const [authUser] = (await context.auth.getUsers([{ uid: login.userId }])).users;
   if (authUser === undefined) {
     throw new CodedError('unauthenticated', `Auth user ${login.userId} does not exist.`);
   }
   if (authUser.disabled) throw new CodedError('account-disabled', `Auth user ${login.userId} is disabled.`);
-  if (login.authTimeSeconds * 1000 < Date.parse(authUser.tokensValidAfterTime ?? '')) {
+
+  const sessionsValidAfter = new Date(authUser.tokensValidAfterTime ?? 0).getTime() / 1000;
+  if (login.authTimeSeconds < sessionsValidAfter) {
     throw new CodedError('unauthenticated', `The session of user ${login.userId} was revoked.`);
   }
+  return sessionsValidAfter;
 }
 
 function removeRepFields(profile: Profile): Profile {
@@ -27,7 +33,7 @@ export const createProfile = defineCallable('createProfile', 'signed-in', async 
   const { users, wallets } = context.collections;
   const { userId } = caller;
   const profile = input.profile.role === 'designer' ? removeRepFields(input.profile) : input.profile;
-  await assertAuthUserActive(context, caller);
+  const sessionsValidAfter = await readSessionsValidAfter(context, caller);
 
   return context.firestore.runTransaction(async (transaction) => {
     const [existingUser] = await readDocuments(transaction, [users.doc(userId)]);
@@ -47,7 +53,7 @@ export const createProfile = defineCallable('createProfile', 'signed-in', async 
       notifPrefs: {},
       isDigestEnabled: false,
       termsAcceptedAt: now,
-      sessionsValidAfter: 0,
+      sessionsValidAfter,
       createdAt: now,
       deletionRequestedAt: null,
     });

@@ -35,7 +35,9 @@ export async function recountProjectStats(
   project: { id: string; designerId: string },
 ): Promise<void> {
   const statsReference = context.collections.projectStats.doc(project.id);
-  const query = queryProjectProposals(context, project).select(...COUNTED_FIELDS);
+  const query = queryProjectProposals(context, project)
+    .withConverter(null)
+    .select(...COUNTED_FIELDS);
 
   for (let writeCount = 0; writeCount < MAX_WRITE_COUNT; writeCount++) {
     const [stats, { docs }] = await Promise.all([readDocument(statsReference), query.get()]);
