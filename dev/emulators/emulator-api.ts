@@ -15,6 +15,14 @@ function getProjectUrl(emulator: 'auth' | 'firestore', projectId: string): strin
   return `${getLoopbackUrl(emulator)}/emulator/v1/projects/${projectId}`;
 }
 
+export async function assertEmulatorsAreRunning(): Promise<void> {
+  await sendRequest('GET', getLoopbackUrl('hub')).catch((error: unknown) => {
+    throw new Error('The emulators are not running. Start them with "npm run dev" or "npm run emulators".', {
+      cause: error,
+    });
+  });
+}
+
 export async function clearFirestore(projectId = EMULATOR_PROJECT_ID): Promise<void> {
   await sendRequest('DELETE', `${getProjectUrl('firestore', projectId)}/databases/(default)/documents`);
 }

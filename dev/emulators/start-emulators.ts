@@ -10,7 +10,7 @@ const EMULATOR_PORT_NAMES = (Object.keys(PORT_OFFSETS) as PortName[]).filter((na
 
 /** The CLI's summary of ports, and the lines that it prints for every invocation of a function. */
 const ROUTINE_OUTPUT =
-  /Beginning execution|Finished "|request verification passed|Debugger listening|For help, see|^[┌│├└]|Emulator Hub|reserved ports|^Issues\?|^\s*$/;
+  /Beginning execution|function initialized|function ignored|Loaded functions|Finished "|request verification passed|Debugger listening|For help, see|^[┌│├└]|Emulator Hub|reserved ports|^Issues\?|^\s*$/;
 
 interface EmulatorOptions {
   /** The interface that Auth, Firestore and Functions listen on. Defaults to loopback. */

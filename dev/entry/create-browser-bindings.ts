@@ -1,0 +1,44 @@
+import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+
+import type { AppBindings, DeviceBindings } from '@/services/bindings';
+
+import { BrowserDatePicker } from '../browser/BrowserDatePicker';
+import { documentService, photoLibrary } from '../browser/downloads';
+import { filePicker } from '../browser/file-picker';
+import { fileStorage } from '../browser/file-storage';
+import { imageProcessor } from '../browser/image-processor';
+import { networkMonitor } from '../browser/network-monitor';
+import { createDevServices, type DevServices } from './create-dev-services';
+
+interface DevControls extends Pick<DevServices, 'mediaStore' | 'pushService'> {
+  filePicker: typeof filePicker;
+  signIn(email: string, password: string): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    /** Controls the fakes from the browser's console and from screenshot scenarios. */
+    gyeol: DevControls;
+  }
+}
+
+export async function createBrowserBindings(): Promise<AppBindings> {
+  const device: DeviceBindings = {
+    networkMonitor,
+    filePicker,
+    imageProcessor,
+    fileStorage,
+    photoLibrary,
+    documentService,
+  };
+  const services = await createDevServices(window.location.host, browserLocalPersistence, device);
+  window.gyeol = {
+    mediaStore: services.mediaStore,
+    pushService: services.pushService,
+    filePicker,
+    async signIn(email, password) {
+      await signInWithEmailAndPassword(services.firebase.auth, email, password);
+    },
+  };
+  return { ...device, ...services, DatePicker: BrowserDatePicker };
+}

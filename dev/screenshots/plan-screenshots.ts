@@ -1,0 +1,78 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { Preferences } from '@/stores/preferences-store';
+
+import type { Scenario } from './scenario';
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+
+interface Variant {
+  theme: 'light' | 'dark';
+  language: Preferences['language'];
+  viewport: { width: number; height: number };
+  safeAreaInsets: { top: number; bottom: number };
+  hasLongText: boolean;
+}
+
+export interface Screenshot extends Variant {
+  /** `<screen>.<state>.<theme>.<language>` */
+  name: string;
+  scenario: Scenario;
+}
+
+const DEFAULT_VARIANT: Variant = {
+  theme: 'light',
+  language: 'en',
+  viewport: { width: 390, height: 844 },
+  safeAreaInsets: { top: 47, bottom: 34 },
+  hasLongText: false,
+};
+
+const CONTENT_VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  { ...DEFAULT_VARIANT, theme: 'dark', language: 'ko' },
+  {
+    ...DEFAULT_VARIANT,
+    viewport: { width: 360, height: 640 },
+    safeAreaInsets: { top: 24, bottom: 16 },
+    hasLongText: true,
+  },
+];
+
+function listScreenshots(scenario: Scenario): Screenshot[] {
+  const variants = scenario.state === 'content' ? CONTENT_VARIANTS : [DEFAULT_VARIANT];
+  return variants.map((variant) => {
+    const state = variant.hasLongText ? 'long-text' : scenario.state;
+    return {
+      ...variant,
+      scenario,
+      name: [scenario.screen, state, variant.theme, variant.language].join('.'),
+    };
+  });
+}
+
+/** A filter selects the scenario file of that name, or else each screenshot whose name contains it. */
+export async function planScreenshots(filters: string[]): Promise<Screenshot[]> {
+  const fileNames = await readdir(SCENARIO_DIRECTORY);
+  const toFileName = (filter: string): string => `${path.basename(filter, '.ts')}.ts`;
+  const nameFilters = filters.filter((filter) => !fileNames.includes(toFileName(filter)));
+
+  const screenshots: Screenshot[] = [];
+  for (const fileName of fileNames) {
+    const isFileSelected = filters.length === 0 || filters.map(toFileName).includes(fileName);
+    if (!isFileSelected && nameFilters.length === 0) continue;
+    const { scenarios } = (await import(pathToFileURL(path.join(SCENARIO_DIRECTORY, fileName)).href)) as {
+      scenarios: Scenario[];
+    };
+    screenshots.push(
+      ...scenarios
+        .flatMap(listScreenshots)
+        .filter(({ name }) => isFileSelected || nameFilters.some((filter) => name.includes(filter))),
+    );
+  }
+  if (screenshots.length === 0)
+    throw new Error(`No scenario file or screenshot matches "${filters.join(' ')}".`);
+  return screenshots;
+}

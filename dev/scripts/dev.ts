@@ -1,0 +1,37 @@
+import { resolveProjectPath } from '../cli/paths';
+import { assertPortIsFree } from '../cli/preflight';
+import { runScript } from '../cli/run-script';
+import { runProcess } from '../cli/subprocess';
+import { getLoopbackUrl, getPort, LOOPBACK_HOST } from '../emulators/ports';
+import { startEmulators } from '../emulators/start-emulators';
+import { seedEmulators } from '../seed/seed-emulators';
+import { TEST_LOGINS, TEST_PASSWORD } from '../seed/test-logins';
+
+const ALL_INTERFACES = '0.0.0.0';
+
+function printInstructions(isLoopbackOnly: boolean): void {
+  const emailWidth = Math.max(...TEST_LOGINS.map(({ email }) => email.length));
+  console.log(`\nTest logins (password: ${TEST_PASSWORD})`);
+  for (const { email, description } of TEST_LOGINS)
+    console.log(`  ${email.padEnd(emailWidth)}  ${description}`);
+  console.log(`\nBrowser preview: ${getLoopbackUrl('app')}`);
+  if (!isLoopbackOnly) console.log('Phone: join the same network and scan the QR code below.');
+  console.log('Back office: npm run operator\nPress Ctrl-C to stop.\n');
+}
+
+runScript(async () => {
+  const isLoopbackOnly = process.env.GYEOL_LOOPBACK_ONLY === '1';
+  const host = isLoopbackOnly ? LOOPBACK_HOST : ALL_INTERFACES;
+  await assertPortIsFree('app', host);
+
+  const { exited } = await startEmulators({ host, isInteractive: true });
+  console.log('Seeding…');
+  await seedEmulators();
+  printInstructions(isLoopbackOnly);
+
+  const expoArguments = ['start', resolveProjectPath('dev'), '--port', String(getPort('app'))];
+  await Promise.race([
+    runProcess('expo', [...expoArguments, isLoopbackOnly ? '--localhost' : '--lan']),
+    exited,
+  ]);
+});
