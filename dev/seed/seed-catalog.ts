@@ -4,7 +4,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { DEFAULT_PROPOSAL_COST, type MarketplaceSettings } from '@/domain/marketplace-settings';
 
 import { BRANDS } from './data/brands';
-import { PRODUCTS, type SeedProduct } from './data/products';
+import { PRODUCTS } from './data/products';
+import type { SeedProduct } from './data/seed-product';
 
 const MARKETPLACE_SETTINGS: MarketplaceSettings = {
   proposalCost: DEFAULT_PROPOSAL_COST,

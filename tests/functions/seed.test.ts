@@ -41,11 +41,14 @@ test.each([
   ['ledger', 51, ledgerEntrySchema],
   ['brands', 12, brandSchema],
   ['settings', 1, marketplaceSettingsSchema],
-])('%s holds %i documents that parse with the domain schema', async (name, expectedCount, schema) => {
-  expect(await readQuery(getTypedCollection<object>(server.firestore, name, schema))).toHaveLength(
-    expectedCount,
-  );
-});
+])(
+  '%s has a document count of %i, and each parses with its domain schema',
+  async (name, expectedCount, schema) => {
+    expect(await readQuery(getTypedCollection<object>(server.firestore, name, schema))).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test('each balance is the sum of its settled ledger entries', async () => {
   const settledEntries = (await readQuery(collections.ledger)).filter(({ settledAt }) => settledAt !== null);

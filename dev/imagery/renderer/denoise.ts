@@ -61,7 +61,11 @@ function filterPass(source: VectorBuffer, geometry: GeometryBuffers, stride: num
 }
 
 /** Separable edge-avoiding à-trous filter, with one horizontal and one vertical pass for each of `steps` (pixels). */
-export function denoise(source: VectorBuffer, geometry: GeometryBuffers, steps: number[]): VectorBuffer {
+export function denoiseBuffer(
+  source: VectorBuffer,
+  geometry: GeometryBuffers,
+  steps: number[],
+): VectorBuffer {
   return steps
     .flatMap((step) => [step, step * source.width])
     .reduce((buffer, stride) => filterPass(buffer, geometry, stride), source);

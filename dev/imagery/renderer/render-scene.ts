@@ -17,7 +17,7 @@ import {
   type Vector,
 } from '../vector';
 import { castRay, type Hit } from './cast-ray';
-import { denoise, VectorBuffer } from './denoise';
+import { denoiseBuffer, VectorBuffer } from './denoise';
 import { BLACK, LightTransport, sampleSphere } from './light-transport';
 import type { Scene } from './scene';
 
@@ -166,9 +166,9 @@ export function renderScene(scene: Scene, width: number, height: number, sampleC
     luminanceSum += dot(multiply(add(ambient, scale(sunlight, 0.5)), surface.color), LUMINANCE_WEIGHTS);
   }
 
-  const ambient = denoise(buffers.ambient, buffers, [1, 2, 4, 7, 10, 3]);
-  const sunlight = denoise(buffers.sunlight, buffers, [1, 2]);
-  const specular = denoise(buffers.specular, buffers, [1, 2]);
+  const ambient = denoiseBuffer(buffers.ambient, buffers, [1, 2, 4, 7, 10, 3]);
+  const sunlight = denoiseBuffer(buffers.sunlight, buffers, [1, 2]);
+  const specular = denoiseBuffer(buffers.specular, buffers, [1, 2]);
   const gain = (scene.exposure * width * height) / luminanceSum;
   return createImage(width, height, (column, row) => {
     const index = row * width + column;

@@ -14,7 +14,8 @@ import { sendProposal } from '@/functions/src/proposals/send-proposal';
 import { withdrawProposal } from '@/functions/src/proposals/withdraw-proposal';
 
 import { BRANDS } from '../data/brands';
-import { PRODUCTS, type SeedProduct } from '../data/products';
+import { PRODUCTS } from '../data/products';
+import type { SeedProduct } from '../data/seed-product';
 import type { SeedProject } from '../data/projects';
 import type { SeedBlock, SeedProposal } from '../data/proposals';
 import { createLogin, getDateFromToday, type SeedEvent } from './seed-event';
