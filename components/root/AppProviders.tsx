@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { RegistryContext } from '@/contexts/RegistryContext';
@@ -29,15 +30,17 @@ export function AppProviders({ children }: ProviderProps): ReactNode {
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <KeyboardProvider>
-        <StoresContext value={stores}>
-          <PreferencesProvider>
-            <ToastProvider>
-              <AccountProvider>{children}</AccountProvider>
-            </ToastProvider>
-          </PreferencesProvider>
-        </StoresContext>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StoresContext value={stores}>
+            <PreferencesProvider>
+              <ToastProvider>
+                <AccountProvider>{children}</AccountProvider>
+              </ToastProvider>
+            </PreferencesProvider>
+          </StoresContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

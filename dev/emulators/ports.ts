@@ -1,4 +1,5 @@
 export const EMULATOR_PROJECT_ID = 'demo-gyeol';
+export const RULES_PROJECT_ID = 'demo-gyeol-rules';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const DEFAULT_PORT_BASE = 18080;
