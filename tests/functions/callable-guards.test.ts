@@ -1,0 +1,116 @@
+import { FUNCTIONS_REGION } from '@/domain/callables';
+import { EMULATOR_PROJECT_ID, getLoopbackUrl } from '@/dev/emulators/ports';
+import { setBlock } from '@/functions/src/blocks/set-block';
+import { createProfile } from '@/functions/src/profiles/create-profile';
+import { registerPushToken } from '@/functions/src/profiles/register-push-token';
+import { closeProject } from '@/functions/src/projects/close-project';
+import { publishProject } from '@/functions/src/projects/publish-project';
+import { updateProject } from '@/functions/src/projects/update-project';
+import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
+import { markProposalsViewed, setProposalLike } from '@/functions/src/proposals/review-proposal';
+import { sendProposal } from '@/functions/src/proposals/send-proposal';
+import { withdrawProposal } from '@/functions/src/proposals/withdraw-proposal';
+import { cancelRecharge, requestRecharge } from '@/functions/src/wallet/recharge-requests';
+import { createAccount, createDesigner, createRep } from '@/tests/support/server/accounts';
+import { createTestServer } from '@/tests/support/server/test-server';
+
+const DESIGNER_CALLABLES = [
+  publishProject,
+  updateProject,
+  closeProject,
+  markProposalsViewed,
+  setProposalLike,
+  acceptProposal,
+  setBlock,
+];
+const REP_CALLABLES = [sendProposal, withdrawProposal, requestRecharge, cancelRecharge];
+
+const server = createTestServer();
+
+describe.each([
+  ...DESIGNER_CALLABLES.map((callable) => ({
+    callable,
+    createCaller: createDesigner,
+    createOther: createRep,
+  })),
+  ...REP_CALLABLES.map((callable) => ({ callable, createCaller: createRep, createOther: createDesigner })),
+])('$callable.callableName', ({ callable, createCaller, createOther }) => {
+  test('refuses a caller who is signed out', async () => {
+    await expect(callable(server, { login: null, data: {} })).rejects.toHaveProperty(
+      'code',
+      'unauthenticated',
+    );
+  });
+
+  test('refuses a caller without a profile', async () => {
+    const { login } = await createAccount(server);
+
+    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'forbidden');
+  });
+
+  test('refuses the other role', async () => {
+    const { login } = await createOther(server);
+
+    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'forbidden');
+  });
+
+  test('refuses a login from before sessionsValidAfter', async () => {
+    const { login } = await createCaller(server, { sessionsValidAfter: Date.now() / 1000 + 600 });
+
+    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'unauthenticated');
+  });
+
+  test('refuses an account that is being deleted', async () => {
+    const { login } = await createCaller(server, { deletionRequestedAt: Date.now() });
+
+    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'unauthenticated');
+  });
+
+  test('refuses malformed input', async () => {
+    const { login } = await createCaller(server);
+
+    await expect(callable(server, { login, data: [null] })).rejects.toHaveProperty('code', 'invalid-input');
+  });
+});
+
+describe.each([createProfile, registerPushToken].map((callable) => ({ callable })))(
+  '$callable.callableName',
+  ({ callable }) => {
+    test('refuses a caller who is signed out', async () => {
+      await expect(callable(server, { login: null, data: {} })).rejects.toHaveProperty(
+        'code',
+        'unauthenticated',
+      );
+    });
+
+    test('refuses malformed input', async () => {
+      const { login } = await createRep(server);
+
+      await expect(callable(server, { login, data: 'text' })).rejects.toHaveProperty('code', 'invalid-input');
+    });
+  },
+);
+
+test('an id that holds a path separator is malformed input', async () => {
+  const rep = await createRep(server);
+
+  await expect(rep.call(withdrawProposal, { proposalId: 'a/b/c' })).rejects.toHaveProperty(
+    'code',
+    'invalid-input',
+  );
+});
+
+test('a refusal reaches the client with its code in the details', async () => {
+  const response = await fetch(
+    `${getLoopbackUrl('functions')}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}/setBlock`,
+    {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ data: {} }),
+    },
+  );
+
+  expect(await response.json()).toMatchObject({
+    error: { status: 'UNAUTHENTICATED', details: { code: 'unauthenticated' } },
+  });
+});

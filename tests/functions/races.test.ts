@@ -1,0 +1,143 @@
+import { countBy, range } from 'es-toolkit';
+
+import { getErrorCode } from '@/domain/errors';
+import { closeProject } from '@/functions/src/projects/close-project';
+import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
+import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
+import { sendProposal } from '@/functions/src/proposals/send-proposal';
+import { settleRecharge } from '@/functions/src/wallet/settle-recharge';
+import { createRep } from '@/tests/support/server/accounts';
+import {
+  acceptAsDesigner,
+  applyBlock,
+  applyClosure,
+  createRecharge,
+  viewProposal,
+  withdrawAsRep,
+} from '@/tests/support/server/arrangements';
+import { buildProposalInput, createOpenProject, createProposal } from '@/tests/support/server/marketplace';
+import {
+  getLedgerEntries,
+  getProjectProposals,
+  getProjectStats,
+  getProposal,
+  getWalletBalance,
+} from '@/tests/support/server/queries';
+import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
+
+let server: TestServer;
+beforeEach(() => {
+  server = createTestServer();
+});
+
+/** Returns `ok` or the error code of each request. */
+function getOutcomes(requests: readonly Promise<unknown>[]) {
+  return Promise.all(requests.map((request) => request.then(() => 'ok', getErrorCode)));
+}
+
+async function countOutcomes(requests: readonly Promise<unknown>[]) {
+  return countBy(await getOutcomes(requests), (outcome) => outcome);
+}
+
+test('50 concurrent sends on a balance of 25 give exactly 2 proposals', async () => {
+  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server, { balance: 25 })]);
+
+  await getOutcomes(range(50).map(() => createProposal(server, { project, rep })));
+
+  expect(await getProjectProposals(server, project.id)).toHaveLength(2);
+  expect(await getWalletBalance(server, rep.id)).toBe(5);
+});
+
+test('50 reps who send to one project at once all succeed, and all are counted', async () => {
+  const project = await createOpenProject(server);
+  const reps = await Promise.all(range(50).map(() => createRep(server)));
+
+  const outcomes = await countOutcomes(
+    reps.map(async (rep) =>
+      handleProposalChange(server, (await createProposal(server, { project, rep })).id),
+    ),
+  );
+
+  expect(outcomes).toEqual({ ok: 50 });
+  expect(await getProjectStats(server, project.id)).toMatchObject({ proposalCount: 50, unreadCount: 50 });
+});
+
+test('a double tap on Send charges once', async () => {
+  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server)]);
+  const input = buildProposalInput({ projectId: project.id });
+
+  const results = await Promise.all([rep.call(sendProposal, input), rep.call(sendProposal, input)]);
+
+  expect(results).toEqual([{ balance: 90 }, { balance: 90 }]);
+});
+
+test('5 concurrent sends by one rep stop at the limit of 3', async () => {
+  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server)]);
+
+  const outcomes = await countOutcomes(range(5).map(() => createProposal(server, { project, rep })));
+
+  expect(outcomes).toEqual({ ok: 3, limit: 2 });
+});
+
+test('a send that races a block leaves no visible proposal', async () => {
+  const proposal = await createProposal(server);
+  const { project, rep } = proposal;
+
+  await getOutcomes([createProposal(server, { project, rep }), applyBlock(server, proposal)]);
+
+  const proposals = await getProjectProposals(server, project.id);
+  expect(proposals.filter(({ hiddenByBlock }) => !hiddenByBlock)).toEqual([]);
+});
+
+test('a send that races a cancellation costs nothing', async () => {
+  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server)]);
+
+  const [, closureOutcome] = await getOutcomes([
+    createProposal(server, { project, rep }),
+    applyClosure(server, project, 'cancelled'),
+  ]);
+
+  expect([closureOutcome, await getWalletBalance(server, rep.id)]).toEqual(['ok', 100]);
+});
+
+test('a withdrawal that races a view refunds only if it wins', async () => {
+  const proposal = await createProposal(server);
+
+  const [outcome] = await getOutcomes([withdrawAsRep(proposal), viewProposal(proposal)]);
+
+  const status = (await getProposal(server, proposal.id))?.status;
+  expect([
+    ['ok', 'withdrawn', 100],
+    ['already-viewed', 'viewed', 90],
+  ]).toContainEqual([outcome, status, await getWalletBalance(server, proposal.rep.id)]);
+});
+
+test('a withdrawal that races the refunds of a cancellation is refunded once', async () => {
+  const proposal = await createProposal(server);
+  await proposal.designer.call(closeProject, { projectId: proposal.project.id, status: 'cancelled' });
+
+  await Promise.all([handleProjectChange(server, proposal.project.id), withdrawAsRep(proposal)]);
+
+  expect((await getLedgerEntries(server, proposal.rep.id)).map(({ balanceAfter }) => balanceAfter)).toEqual([
+    100, 90, 100,
+  ]);
+  expect(await getWalletBalance(server, proposal.rep.id)).toBe(100);
+});
+
+test('of two concurrent accepts in one category, one succeeds', async () => {
+  const firstProposal = await createProposal(server);
+  const secondProposal = await createProposal(server, { project: firstProposal.project });
+
+  const outcomes = await countOutcomes([acceptAsDesigner(firstProposal), acceptAsDesigner(secondProposal)]);
+
+  expect(outcomes).toEqual({ ok: 1, 'replacement-required': 1 });
+});
+
+test('two concurrent runs for one confirmation credit once', async () => {
+  const { rep, entryId } = await createRecharge(server);
+  await server.firestore.doc(`ledger/${entryId}`).update({ status: 'confirmed' });
+
+  await Promise.all([settleRecharge(server, entryId), settleRecharge(server, entryId)]);
+
+  expect(await getWalletBalance(server, rep.id)).toBe(100);
+});
