@@ -8,6 +8,7 @@ import { getPort, type PortName } from '../emulators/ports';
 const INSTALL_HINTS = {
   firebase: 'Install the Firebase CLI with "npm install -g firebase-tools@14".',
   java: 'Install Java 17 or later, which runs the Firestore emulator.',
+  weed: 'Install SeaweedFS 4, for example the seaweedfs package of conda-forge.',
   chromium: 'Install Chromium, or set CHROMIUM_PATH to a Chrome executable.',
 };
 

@@ -26,7 +26,7 @@ async function deleteProjects(context: ServerContext, designerId: string): Promi
   const ownProjects = projects.where('designerId', '==', designerId);
 
   const publishedIds: string[] = [];
-  for await (const page of readPages(ownProjects.select('publishedAt'))) {
+  for await (const page of readPages(ownProjects.withConverter(null).select('publishedAt'))) {
     publishedIds.push(...page.filter((project) => project.get('publishedAt') !== null).map(({ id }) => id));
   }
   // A refund needs its project, so every refund is paid before anything is deleted.

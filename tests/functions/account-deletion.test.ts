@@ -1,0 +1,311 @@
+import { retry } from 'es-toolkit';
+
+import { deleteAccount } from '@/functions/src/accounts/delete-account';
+import { purgeAccount } from '@/functions/src/accounts/purge-account';
+import { requestSignInLink } from '@/functions/src/accounts/request-sign-in-link';
+import { handleBlockChange } from '@/functions/src/blocks/handle-block-change';
+import { setBlock } from '@/functions/src/blocks/set-block';
+import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
+import { closeProject } from '@/functions/src/projects/close-project';
+import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
+import { createReport } from '@/functions/src/reports/create-report';
+import { requestRecharge } from '@/functions/src/wallet/recharge-requests';
+import { createAccount, createDesigner, createRep, type TestAccount } from '@/tests/support/server/accounts';
+import { createOpenProject, createProposal, saveSettings } from '@/tests/support/server/marketplace';
+import {
+  getLedgerEntry,
+  getProject,
+  getProposal,
+  getUser,
+  getWalletBalance,
+} from '@/tests/support/server/queries';
+import { createTestServer, getEmulatorServer, type TestServer } from '@/tests/support/server/test-server';
+
+let server: TestServer;
+beforeEach(() => {
+  server = createTestServer();
+});
+
+async function deleteAndPurge(account: TestAccount) {
+  await account.call(deleteAccount, {});
+  await purgeAccount(server, account.id);
+}
+
+async function hasAuthUser(userId: string, { auth } = server) {
+  return (await auth.getUsers([{ uid: userId }])).users.length === 1;
+}
+
+/** The names of the collections in which a document's id or content contains `text`. */
+async function findCollectionsContaining(text: string) {
+  const snapshots = await Promise.all(
+    (await server.firestore.listCollections()).map((collection) => collection.get()),
+  );
+  const documents = snapshots.flatMap(({ docs }) => docs);
+  const matches = documents.filter((document) =>
+    JSON.stringify([document.id, document.data()]).includes(text),
+  );
+  return [...new Set(matches.map(({ ref }) => ref.parent.id))].sort();
+}
+
+/** A designer and a rep who between them have a document in every collection. */
+async function createActiveMarketplace() {
+  await saveSettings(server);
+  const rep = await createRep(server, {
+    displayName: 'PRIVATE name',
+    company: 'PRIVATE company',
+    phone: '+821020000000',
+  });
+  const project = await createOpenProject(server);
+  const { designer } = project;
+  const imagePath = `users/${rep.id}/proposals/proposal/image.jpg`;
+  await createProposal(server, {
+    project,
+    rep,
+    proposalId: 'proposal',
+    message: 'PRIVATE message',
+    imagePaths: [imagePath],
+  });
+  await handleProjectChange(server, project.id);
+  await handleProposalChange(server, 'proposal');
+  await rep.call(requestRecharge, { requestId: 'request', packageId: 'starter' });
+  await rep.call(createReport, {
+    targetType: 'project',
+    targetId: project.id,
+    reason: 'spam',
+    details: 'PRIVATE',
+  });
+  await rep.call(requestSignInLink, { email: rep.email, language: 'en' });
+  await designer.call(setBlock, { repId: rep.id, isBlocked: true });
+  server.objectStorage.objects
+    .set(imagePath, 0)
+    .set(`users/${designer.id}/projects/${project.id}/photo.jpg`, 0);
+  return { rep, designer, project };
+}
+
+describe('deleteAccount', () => {
+  test('disables the Auth user at once', async () => {
+    const designer = await createDesigner(server);
+
+    await designer.call(deleteAccount, {});
+
+    expect(await server.auth.getUser(designer.id)).toMatchObject({ disabled: true });
+  });
+
+  test('stops pushes at once', async () => {
+    const designer = await createDesigner(server);
+
+    await designer.call(deleteAccount, {});
+
+    expect(await getUser(server, designer.id)).toMatchObject({ pushToken: null });
+  });
+
+  test('makes the callables refuse the token that the user still holds', async () => {
+    const designer = await createDesigner(server);
+
+    await designer.call(deleteAccount, {});
+
+    await expect(createOpenProject(server, { designer })).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  test('refuses a caller who is signed out', async () => {
+    await expect(deleteAccount(server, { login: null, data: {} })).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+  });
+
+  test("refuses another user's id", async () => {
+    const { login } = await createDesigner(server);
+
+    await expect(deleteAccount(server, { login, data: { userId: 'other' } })).rejects.toMatchObject({
+      code: 'invalid-input',
+    });
+  });
+
+  test('starts the purgeAccount trigger', async () => {
+    const emulatorServer = getEmulatorServer();
+    const designer = await createDesigner(emulatorServer);
+
+    await designer.call(deleteAccount, {});
+
+    await retry(async () => expect(await hasAuthUser(designer.id, emulatorServer)).toBe(false), {
+      retries: 300,
+      delay: 100,
+    });
+  });
+});
+
+describe('purgeAccount', () => {
+  test('does nothing to an account whose deletion was not requested', async () => {
+    const designer = await createDesigner(server);
+
+    await purgeAccount(server, designer.id);
+
+    expect(await server.auth.getUser(designer.id)).toMatchObject({ disabled: false });
+  });
+
+  test('deletes an account that has no profile', async () => {
+    const account = await createAccount(server);
+
+    await deleteAndPurge(account);
+
+    expect(await hasAuthUser(account.id)).toBe(false);
+  });
+
+  test('deletes an account for which the operator created an empty accountDeletions document', async () => {
+    const designer = await createDesigner(server);
+    await server.firestore.doc(`accountDeletions/${designer.id}`).set({});
+
+    await purgeAccount(server, designer.id);
+
+    expect(await hasAuthUser(designer.id)).toBe(false);
+  });
+
+  test.each(['designer', 'rep'] as const)("removes the files of the %s and nobody else's", async (role) => {
+    const marketplace = await createActiveMarketplace();
+
+    await deleteAndPurge(marketplace[role]);
+
+    expect(server.objectStorage.removedPaths).toEqual([
+      expect.stringContaining(`users/${marketplace[role].id}/`),
+    ]);
+  });
+
+  test.each(['designer', 'rep'] as const)(
+    'keeps a blocked proposal hidden after deleting the %s',
+    async (role) => {
+      const marketplace = await createActiveMarketplace();
+      await deleteAndPurge(marketplace[role]);
+
+      await handleBlockChange(server, { designerId: marketplace.designer.id, repId: marketplace.rep.id });
+
+      expect(await getProposal(server, 'proposal')).toMatchObject({ hiddenByBlock: true });
+    },
+  );
+});
+
+describe('purgeAccount of a designer', () => {
+  test("leaves only the reps' proposals, reports about them and an expiring publish count", async () => {
+    const { designer } = await createActiveMarketplace();
+
+    await deleteAndPurge(designer);
+
+    expect(await findCollectionsContaining(designer.id)).toEqual(['proposals', 'rateLimits', 'reports']);
+  });
+
+  test('takes the project out of the feed and deletes its quotas', async () => {
+    const { designer, project } = await createActiveMarketplace();
+
+    await deleteAndPurge(designer);
+
+    expect(await findCollectionsContaining(project.id)).toEqual(['notifications', 'proposals', 'reports']);
+  });
+
+  test('refunds a recent proposal on an open project', async () => {
+    const { designer, rep } = await createProposal(server);
+
+    await deleteAndPurge(designer);
+
+    expect(await getWalletBalance(server, rep.id)).toBe(100);
+  });
+
+  test('completes the refund of a cancellation whose trigger has not run', async () => {
+    const { designer, rep, project } = await createProposal(server);
+    await designer.call(closeProject, { projectId: project.id, status: 'cancelled' });
+
+    await deleteAndPurge(designer);
+
+    expect(await getWalletBalance(server, rep.id)).toBe(100);
+  });
+
+  test('deletes a draft that fails its schema', async () => {
+    const designer = await createDesigner(server);
+    await server.firestore
+      .doc('projects/draft')
+      .set({ designerId: designer.id, publishedAt: null, title: 7 });
+
+    await deleteAndPurge(designer);
+
+    expect(await findCollectionsContaining(designer.id)).toEqual([]);
+  });
+
+  test("keeps another designer's project", async () => {
+    const [project, otherProject] = await Promise.all([createOpenProject(server), createOpenProject(server)]);
+
+    await deleteAndPurge(project.designer);
+
+    expect(await getProject(server, otherProject.id)).toMatchObject({ status: 'open' });
+  });
+});
+
+describe('purgeAccount of a rep', () => {
+  test('leaves their name, company, message, contact details and images in no document', async () => {
+    const { rep } = await createActiveMarketplace();
+
+    await deleteAndPurge(rep);
+
+    const personalValues = ['PRIVATE', rep.email, '+821020000000', 'image.jpg'];
+    expect(await Promise.all(personalValues.map(findCollectionsContaining))).toEqual([[], [], [], []]);
+  });
+
+  test('keeps the quote for the designer', async () => {
+    const { id, rep } = await createProposal(server);
+
+    await deleteAndPurge(rep);
+
+    expect(await getProposal(server, id)).toMatchObject({
+      productName: 'Terrazzo 600',
+      unitPrice: 43_200,
+      repName: '',
+    });
+  });
+
+  test('keeps the wallet as a payment record', async () => {
+    const { rep } = await createProposal(server);
+
+    await deleteAndPurge(rep);
+
+    expect(await getWalletBalance(server, rep.id)).toBe(90);
+  });
+
+  test('rejects a pending recharge', async () => {
+    const { rep } = await createActiveMarketplace();
+
+    await deleteAndPurge(rep);
+
+    expect(await getLedgerEntry(server, 'recharge_request')).toMatchObject({ status: 'rejected' });
+  });
+});
+
+describe('purgeAccount interrupted by a storage outage', () => {
+  async function interruptPurge() {
+    const { designer, rep } = await createActiveMarketplace();
+    jest.spyOn(server.objectStorage, 'removeObjects').mockRejectedValueOnce(new Error('Storage is down.'));
+    await expect(deleteAndPurge(designer)).rejects.toThrow('Storage is down.');
+    return { designer, rep };
+  }
+
+  test('has already deleted the profile, and keeps the Auth user disabled', async () => {
+    const { designer } = await interruptPurge();
+
+    expect(await getUser(server, designer.id)).toBeNull();
+    expect(await server.auth.getUser(designer.id)).toMatchObject({ disabled: true });
+  });
+
+  test('finishes when it runs again', async () => {
+    const { designer } = await interruptPurge();
+
+    await purgeAccount(server, designer.id);
+
+    expect(server.objectStorage.objects.size).toBe(1);
+    expect(await hasAuthUser(designer.id)).toBe(false);
+  });
+
+  test('refunds once across all its runs', async () => {
+    const { designer, rep } = await interruptPurge();
+
+    await purgeAccount(server, designer.id);
+    await purgeAccount(server, designer.id);
+
+    expect(await getWalletBalance(server, rep.id)).toBe(100);
+  });
+});
