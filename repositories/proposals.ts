@@ -1,9 +1,18 @@
-import { collection, orderBy, query, where, type Firestore, type Query } from 'firebase/firestore';
+import {
+  collection,
+  getDocsFromServer,
+  orderBy,
+  query,
+  where,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
 
 import type { CallableInput, CallableOutput } from '@/domain/callables';
 import { LIVE_PROPOSAL_STATUSES, proposalSchema, type Proposal } from '@/domain/proposal';
 import { callFunction } from '@/services/firebase/call-function';
 import type { FirebaseClient } from '@/services/firebase/client';
+import { withCodedError } from '@/services/firebase/errors';
 import { createDocumentSource, createQuerySource } from '@/services/subscriptions/firestore-sources';
 import type { Source } from '@/services/subscriptions/source';
 
@@ -43,6 +52,17 @@ export function createSentProposalsSource(repId: string): Source<Proposal[]> {
   return createQuerySource('proposals?sent', proposalSchema, (firestore) =>
     query(collection(firestore, 'proposals'), where('repId', '==', repId), orderBy('createdAt', 'desc')),
   );
+}
+
+/** How many of the rep's proposals the designer has accepted, in all projects. */
+export async function countAcceptedProposals(
+  firebase: FirebaseClient,
+  designerId: string,
+  repId: string,
+): Promise<number> {
+  const repQuery = query(buildReceivedQuery(firebase.firestore, designerId), where('repId', '==', repId));
+  const { docs } = await withCodedError(getDocsFromServer(repQuery));
+  return docs.filter((snapshot) => snapshot.get('status') === 'accepted').length;
 }
 
 export function sendProposal(

@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createPendingLikesStore, type PendingLikesStore } from './pending-likes-store';
 import type { PersistedStore } from './persisted-store';
 import { createPreferencesStore, type Preferences } from './preferences-store';
 import { createSessionStore, type Session } from './session-store';
 
 export interface AppStores {
+  pendingLikes: PendingLikesStore;
   preferences: PersistedStore<Preferences>;
   session: PersistedStore<Session>;
   network: StoreApi<{ isConnected: boolean }>;
@@ -13,6 +15,7 @@ export interface AppStores {
 
 export function createAppStores(): AppStores {
   return {
+    pendingLikes: createPendingLikesStore(),
     preferences: createPreferencesStore(),
     session: createSessionStore(),
     network: createStore<{ isConnected: boolean }>(() => ({ isConnected: true })),

@@ -1,0 +1,1 @@
+export { DesignerHistoryScreen as default } from '@/components/projects/DesignerHistoryScreen';

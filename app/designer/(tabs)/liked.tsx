@@ -1,0 +1,1 @@
+export { LikedScreen as default } from '@/components/proposals/LikedScreen';

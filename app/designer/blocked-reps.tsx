@@ -1,0 +1,1 @@
+export { BlockedRepsScreen as default } from '@/components/blocks/BlockedRepsScreen';
