@@ -16,6 +16,7 @@ import { PROPOSAL_ROW_THUMBNAIL_SIZE, ProposalRow } from '@/components/proposals
 import { Button } from '@/components/ui/Button';
 import { RowSkeleton } from '@/components/ui/ContentSkeletons';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { Category } from '@/domain/catalog';
 import type { Project } from '@/domain/project';
 import { EMPTY_PROPOSAL_FILTER, filterProposals } from '@/domain/proposal-filter';
 import { sortProposals, type AssessedProposal, type ProposalSort } from '@/domain/quote-comparison';
@@ -34,14 +35,19 @@ type Segment = 'proposals' | 'brief';
 /** One list serves every segment, so the carousel keeps its state. The other segments are part of its header. */
 const NO_ROWS = createReadyLoadable<AssessedProposal[]>([]);
 
-export function ProjectDetail({ project }: { project: Project }): ReactNode {
+interface ProjectDetailProps {
+  project: Project;
+  initialCategory: Category | null;
+}
+
+export function ProjectDetail({ project, initialCategory }: ProjectDetailProps): ReactNode {
   const { t } = useTranslation();
   const proposals = useAssessedProposals(project);
   const allProposals = proposals.data ?? [];
   const selection = useProposalSelection(allProposals);
   const [chosenSegment, setChosenSegment] = useState<Segment>('proposals');
   const [sort, setSort] = useState<ProposalSort>('newest');
-  const [filter, setFilter] = useState(EMPTY_PROPOSAL_FILTER);
+  const [filter, setFilter] = useState({ ...EMPTY_PROPOSAL_FILTER, category: initialCategory });
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const isDraft = project.status === 'draft';

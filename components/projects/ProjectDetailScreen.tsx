@@ -7,9 +7,17 @@ import { useProject } from '@/hooks/useProject';
 import { ProjectDetail } from './ProjectDetail';
 import { ProjectGone } from './ProjectGone';
 
+/** The optional route parameter `category` presets the filter of the proposal list. */
 export function ProjectDetailScreen(): ReactNode {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const { projectId, category } = useLocalSearchParams<{ projectId: string; category?: string }>();
   const project = useProject(projectId);
   if (!project.data) return <DetailPlaceholder loadable={project} unavailable={<ProjectGone />} />;
-  return <ProjectDetail key={project.data.id} project={project.data} />;
+  const initialCategory = project.data.categories.find((option) => option === category) ?? null;
+  return (
+    <ProjectDetail
+      key={`${projectId}/${initialCategory ?? ''}`}
+      project={project.data}
+      initialCategory={initialCategory}
+    />
+  );
 }
