@@ -41,3 +41,14 @@ export const ledgerEntrySchema = z.object({
   cancelledAt: optionalTimestampSchema,
 });
 export type LedgerEntry = z.output<typeof ledgerEntrySchema>;
+
+export type RechargeState = LedgerStatus | 'cancelled';
+
+/** A recharge is confirmed only once it is credited, whatever the operator has typed as its `status`. */
+export function getRechargeState(
+  entry: Pick<LedgerEntry, 'status' | 'settledAt' | 'cancelledAt'>,
+): RechargeState {
+  if (entry.settledAt !== null) return 'confirmed';
+  if (entry.status !== 'rejected') return 'pending';
+  return entry.cancelledAt === null ? 'rejected' : 'cancelled';
+}

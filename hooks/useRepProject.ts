@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { getBlocksVersion, isProjectVisibleToRep } from '@/domain/feed';
-import { idSchema } from '@/domain/field-schemas';
+import { isValidId } from '@/domain/field-schemas';
 import { joinProjectStats, type ProjectWithStats } from '@/domain/project';
 import { createBlocksSource } from '@/repositories/blocks';
 import { createProjectStatsSource } from '@/repositories/project-stats';
@@ -15,9 +15,9 @@ import { useSubscription } from './useSubscription';
 export type RepProject = ProjectWithStats & { hasStats: boolean };
 
 /** A project as a rep may see it. The data is `null` when it is closed, missing, or hidden by a block. */
-export function useRepProject(projectId: string): Loadable<RepProject | null> {
+export function useRepProject(projectId: string | null): Loadable<RepProject | null> {
   const rep = useCurrentUser();
-  const isIdValid = idSchema.safeParse(projectId).success;
+  const isIdValid = projectId !== null && isValidId(projectId);
   const project = useSubscription(isIdValid ? createProjectSource(projectId) : null);
   const stats = useSubscription(isIdValid ? createProjectStatsSource(projectId) : null);
   const { data: blocks } = useSubscription(createBlocksSource(rep));

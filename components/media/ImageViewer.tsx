@@ -21,20 +21,27 @@ const MAX_SCALE = 8;
 
 interface ImageViewerProps {
   images: CarouselItem[];
-  initialIndex: number;
+  /** The viewer is open while this is the path of one of `images`, and starts at that image. */
+  path: string | null;
   onClose: () => void;
 }
 
-/** The full-screen viewer, open while it is mounted: pinch or double-tap to zoom, swipe for the next image. */
-export function ImageViewer(props: ImageViewerProps): ReactNode {
+/** The full-screen viewer: pinch or double-tap to zoom, swipe for the next image. */
+export function ImageViewer({ path, ...props }: ImageViewerProps): ReactNode {
+  const initialIndex = props.images.findIndex((image) => image.path === path);
+  if (initialIndex < 0) return null;
   return (
     <Overlay placement="center" onClose={props.onClose}>
-      <ViewerContent {...props} />
+      <ViewerContent {...props} initialIndex={initialIndex} />
     </Overlay>
   );
 }
 
-function ViewerContent({ images, initialIndex, onClose }: ImageViewerProps): ReactNode {
+function ViewerContent({
+  images,
+  initialIndex,
+  onClose,
+}: Omit<ImageViewerProps, 'path'> & { initialIndex: number }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

@@ -40,7 +40,6 @@ export function MediaCarousel({
   const [viewedPath, setViewedPath] = useState<string | null>(null);
   const slideSize = { width, height: height + insets.top };
   const images = items.filter((item) => item.type === 'image');
-  const viewedIndex = images.findIndex((image) => image.path === viewedPath);
 
   if (items.length === 0)
     return (
@@ -82,14 +81,17 @@ export function MediaCarousel({
         label={formatCarouselPosition(items, clamp(scrollIndex, 0, items.length - 1))}
         style={styles.label}
       />
-      {viewedIndex >= 0 && (
-        <ImageViewer images={images} initialIndex={viewedIndex} onClose={() => setViewedPath(null)} />
-      )}
+      <ImageViewer images={images} path={viewedPath} onClose={() => setViewedPath(null)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   swatch: { opacity: 0.35 },
-  label: { position: 'absolute', right: spacing.md, bottom: DETAIL_SHEET_OVERLAP + spacing.md },
+  label: {
+    position: 'absolute',
+    right: spacing.md,
+    maxWidth: '80%',
+    bottom: DETAIL_SHEET_OVERLAP + spacing.md,
+  },
 });

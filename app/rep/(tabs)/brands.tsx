@@ -1,0 +1,1 @@
+export { BrandGalleryScreen as default } from '@/components/brands/BrandGalleryScreen';

@@ -1,0 +1,1 @@
+export { RepHistoryScreen as default } from '@/components/my-proposals/RepHistoryScreen';

@@ -1,0 +1,141 @@
+import { compact } from 'es-toolkit';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import * as z from 'zod';
+
+import type { Block } from '@/domain/block';
+import type { Category, Region } from '@/domain/catalog';
+import {
+  getFeedCategories,
+  getFeedRegionChunks,
+  rankFeedEntries,
+  type FeedFilter,
+  type FeedRep,
+} from '@/domain/feed';
+import { feedIndexEntrySchema, projectSchema, type FeedIndexEntry, type Project } from '@/domain/project';
+import { createQuerySource } from '@/services/subscriptions/firestore-sources';
+import type { Source, SourceContext, SourceObserver } from '@/services/subscriptions/source';
+
+import { createBlocksSource } from './blocks';
+import { createFeedProjectLoader } from './feed-projects';
+
+interface FeedQuery {
+  rep: FeedRep;
+  filter: FeedFilter;
+  maxCount: number;
+}
+
+function createChunkSource(
+  categories: Category[],
+  regions: Region[],
+  maxCount: number,
+): Source<FeedIndexEntry[]> {
+  const key = `feedIndex?categories=${categories.join()}&regions=${regions.join()}&limit=${maxCount}`;
+  return createQuerySource(key, feedIndexEntrySchema, (firestore) =>
+    query(
+      collection(firestore, 'feedIndex'),
+      where('categories', 'array-contains-any', categories),
+      where('region', 'in', regions),
+      orderBy('publishedAt', 'desc'),
+      limit(maxCount),
+    ),
+  );
+}
+
+/** The first `maxCount` entries in feed order, reported whenever the server has confirmed every chunk. */
+function listenToIndex(
+  context: SourceContext,
+  { rep, filter, maxCount }: FeedQuery,
+  observer: SourceObserver<FeedIndexEntry[]>,
+): () => void {
+  const regionChunks = getFeedRegionChunks(rep, filter);
+  const entriesByChunk = new Map<Region[], FeedIndexEntry[]>();
+  const stopFunctions = regionChunks.map((regions) =>
+    createChunkSource(getFeedCategories(rep, filter), regions, maxCount).listen(context, {
+      onData: (entries) => {
+        entriesByChunk.set(regions, entries);
+        if (entriesByChunk.size < regionChunks.length) return;
+        observer.onData(rankFeedEntries([...entriesByChunk.values()].flat(), rep).slice(0, maxCount));
+      },
+      onCacheSnapshot: () => {
+        entriesByChunk.delete(regions);
+        observer.onCacheSnapshot();
+      },
+      onError: observer.onError,
+    }),
+  );
+  return () => {
+    for (const stopListener of stopFunctions) stopListener();
+  };
+}
+
+function listenToFeed(
+  context: SourceContext,
+  feedQuery: FeedQuery,
+  observer: SourceObserver<Project[]>,
+): () => void {
+  const { rep, maxCount } = feedQuery;
+  const loadProject = createFeedProjectLoader(context, rep);
+  let entryLimit = maxCount;
+  // Replaced on every change, so a load whose `inputs` are no longer the current ones discards its result.
+  let inputs: { entries?: FeedIndexEntry[]; blocks?: Block[] } = {};
+
+  async function updateInputs(changes: typeof inputs): Promise<void> {
+    const loadedInputs = (inputs = { ...inputs, ...changes });
+    const { entries, blocks } = loadedInputs;
+    if (entries === undefined || blocks === undefined) return;
+    try {
+      const projects = compact(await Promise.all(entries.map((entry) => loadProject(entry, blocks))));
+      if (inputs !== loadedInputs) return;
+      if (projects.length < maxCount && entries.length === entryLimit) raiseEntryLimit();
+      else observer.onData(projects.slice(0, maxCount));
+    } catch (error) {
+      if (inputs === loadedInputs) observer.onError(error);
+    }
+  }
+
+  function createInputObserver<Name extends keyof typeof inputs>(
+    name: Name,
+  ): SourceObserver<(typeof inputs)[Name]> {
+    return {
+      onData: (data) => void updateInputs({ [name]: data }),
+      onCacheSnapshot: () => {
+        inputs = { ...inputs, [name]: undefined };
+        observer.onCacheSnapshot();
+      },
+      onError: observer.onError,
+    };
+  }
+
+  /** Hidden entries left the page short, and the index has more. */
+  function raiseEntryLimit(): void {
+    stopIndexListener();
+    entryLimit += maxCount;
+    inputs = { blocks: inputs.blocks };
+    stopIndexListener = listenToIndex(
+      context,
+      { ...feedQuery, maxCount: entryLimit },
+      createInputObserver('entries'),
+    );
+  }
+
+  let stopIndexListener = listenToIndex(context, feedQuery, createInputObserver('entries'));
+  const stopBlocksListener = createBlocksSource(rep).listen(context, createInputObserver('blocks'));
+  return () => {
+    inputs = {};
+    stopIndexListener();
+    stopBlocksListener();
+  };
+}
+
+/**
+ * The first `maxCount` open projects that `rep` may read. It has fewer only when there are no more.
+ * No rule can filter a list of projects, so this listens to the content-free index and gets each project.
+ */
+export function createFeedSource(rep: FeedRep, filter: FeedFilter, maxCount: number): Source<Project[]> {
+  const categories = getFeedCategories(rep, filter).join();
+  return {
+    key: `feed?categories=${categories}&own=${rep.regions.join()}&region=${filter.region ?? ''}&limit=${maxCount}`,
+    schema: z.array(projectSchema),
+    listen: (context, observer) => listenToFeed(context, { rep, filter, maxCount }, observer),
+  };
+}
