@@ -3,9 +3,17 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { DocumentService, SharedMimeType } from '../bindings';
+import { PAGE_MARGIN_POINTS } from '../exports/document-styles';
 
 /** In points, at 72 to the inch. */
 const A4_SIZES = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
+
+const IOS_MARGINS = {
+  top: PAGE_MARGIN_POINTS,
+  right: PAGE_MARGIN_POINTS,
+  bottom: PAGE_MARGIN_POINTS,
+  left: PAGE_MARGIN_POINTS,
+};
 
 const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
   'image/jpeg': 'public.jpeg',
@@ -16,7 +24,7 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
 
 export const documentService: DocumentService = {
   async printToPdf(html, orientation) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZES[orientation] });
+    const { uri } = await printToFileAsync({ html, ...A4_SIZES[orientation], margins: IOS_MARGINS });
     return uri;
   },
   shareFile: (localUri, mime) =>
