@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { LoadableView } from '@/components/data/LoadableView';
+import { ShareComparisonButton } from '@/components/exports/ShareComparisonButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ProjectGone } from '@/components/projects/ProjectGone';
@@ -43,7 +44,20 @@ export function CompareScreen(): ReactNode {
   return (
     <ScreenFrame
       background={columns.length === 0 ? 'background' : 'surface'}
-      header={<ScreenHeader title={t('compare.title')} caption={formatCaption()} />}
+      header={
+        <ScreenHeader
+          title={t('compare.title')}
+          caption={formatCaption()}
+          right={
+            columns.length > 0 && (
+              <ShareComparisonButton
+                projectId={projectId}
+                proposalIds={columns.map(({ proposal }) => proposal.id)}
+              />
+            )
+          }
+        />
+      }
       banner={<ConnectionBanner loadable={proposals} />}
     >
       <LoadableView loadable={project} skeleton={<CompareSkeleton />} unavailable={<ProjectGone />}>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,6 +26,12 @@ export function ProjectActionsSheet({ project, isVisible, onClose }: ProjectActi
     label: t('projects.actions.edit'),
     icon: 'create-outline',
     onPress: () => openProjectEditor(project.id),
+  };
+  const selectionsAction: ServerSheetAction = {
+    label: t('exports.title.schedule'),
+    caption: t('selections.menuCaption'),
+    icon: 'albums-outline',
+    onPress: () => router.push(`/designer/projects/${project.id}/selections`),
   };
   const duplicateAction: ServerSheetAction = {
     label: t('projects.actions.duplicate'),
@@ -56,8 +63,8 @@ export function ProjectActionsSheet({ project, isVisible, onClose }: ProjectActi
   };
   const actionsByStatus: Record<ProjectStatus, ServerSheetAction[]> = {
     draft: [editAction, duplicateAction, deleteAction],
-    open: [editAction, duplicateAction, completeAction, cancelAction],
-    completed: [duplicateAction],
+    open: [editAction, selectionsAction, duplicateAction, completeAction, cancelAction],
+    completed: [selectionsAction, duplicateAction],
     cancelled: [duplicateAction],
   };
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CompareBar } from '@/components/compare/CompareBar';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { LoadableList } from '@/components/data/LoadableList';
+import { LoadableView } from '@/components/data/LoadableView';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailFrame } from '@/components/layout/DetailFrame';
 import { DetailHeader } from '@/components/layout/DetailHeader';
@@ -13,6 +14,9 @@ import { CategoryFilterRow } from '@/components/proposals/CategoryFilterRow';
 import { ProposalListEmpty } from '@/components/proposals/ProposalListEmpty';
 import { ProposalListToolbar } from '@/components/proposals/ProposalListToolbar';
 import { PROPOSAL_ROW_THUMBNAIL_SIZE, ProposalRow } from '@/components/proposals/ProposalRow';
+import { ScheduleExportBar } from '@/components/selections/ScheduleExportBar';
+import { SelectionsBoard } from '@/components/selections/SelectionsBoard';
+import { SelectionsSkeleton } from '@/components/selections/SelectionsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { RowSkeleton } from '@/components/ui/ContentSkeletons';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -30,7 +34,7 @@ import { ProjectActionsSheet } from './ProjectActionsSheet';
 import { ProjectBrief } from './ProjectBrief';
 import { ProjectSummary } from './ProjectSummary';
 
-type Segment = 'proposals' | 'brief';
+type Segment = 'proposals' | 'brief' | 'selections';
 
 /** One list serves every segment, so the carousel keeps its state. The other segments are part of its header. */
 const NO_ROWS = createReadyLoadable<AssessedProposal[]>([]);
@@ -63,7 +67,13 @@ export function ProjectDetail({ project, initialCategory }: ProjectDetailProps):
       label: `${t('projects.segments.proposals')}${hasProposals ? ` ${allProposals.length}` : ''}`,
     },
     { value: 'brief', label: t('projects.segments.brief') },
+    { value: 'selections', label: t('selections.title') },
   ];
+
+  function showCategory(category: Category): void {
+    setFilter({ ...EMPTY_PROPOSAL_FILTER, category });
+    setChosenSegment('proposals');
+  }
 
   function renderFooter(): ReactNode {
     if (isDraft) {
@@ -77,6 +87,9 @@ export function ProjectDetail({ project, initialCategory }: ProjectDetailProps):
         </ActionBar>
       );
     }
+    if (segment === 'selections' && proposals.data) {
+      return <ScheduleExportBar projectId={project.id} proposals={proposals.data} />;
+    }
     const canCompare = listedProposals.length > 1 || selection.selectedIds.length > 0;
     if (segment !== 'proposals' || !canCompare) return null;
     const listedIds = listedProposals.map(({ proposal }) => proposal.id);
@@ -88,6 +101,11 @@ export function ProjectDetail({ project, initialCategory }: ProjectDetailProps):
       <ProjectSummary project={project} />
       {!isDraft && <SegmentedControl options={segments} value={segment} onChange={setChosenSegment} />}
       {segment === 'brief' && <ProjectBrief project={project} />}
+      {segment === 'selections' && (
+        <LoadableView loadable={proposals} skeleton={<SelectionsSkeleton />}>
+          {(data) => <SelectionsBoard project={project} proposals={data} onOpenCategory={showCategory} />}
+        </LoadableView>
+      )}
       {segment === 'proposals' && hasProposals && (
         <View style={styles.controls}>
           <CategoryFilterRow

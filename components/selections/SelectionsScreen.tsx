@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,13 +15,14 @@ import { ScheduleExportBar } from './ScheduleExportBar';
 import { SelectionsBoard } from './SelectionsBoard';
 import { SelectionsSkeleton } from './SelectionsSkeleton';
 
-export function SelectionsScreen({ projectId }: { projectId: string }): ReactNode {
+export function SelectionsScreen(): ReactNode {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const { t } = useTranslation();
   const loadable = useProjectWithProposals(projectId);
   const { data } = loadable;
 
   function openCategory(category: Category): void {
-    router.dismissTo({ pathname: '/designer/projects/[projectId]', params: { projectId, category } });
+    router.push({ pathname: '/designer/projects/[projectId]', params: { projectId, category } });
   }
 
   return (

@@ -1,9 +1,1 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-
-import { SelectionsScreen } from '@/components/selections/SelectionsScreen';
-
-export default function SelectionsRoute(): ReactNode {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  return <SelectionsScreen projectId={projectId} />;
-}
+export { SelectionsScreen as default } from '@/components/selections/SelectionsScreen';
