@@ -4,6 +4,7 @@ import { createFunctions } from '@/functions/src/create-functions';
 
 import { EMULATOR_PROJECT_ID } from '../emulators/ports';
 import { createEmulatorAdminApp } from './admin-app';
+import { createBaselineCallable } from './baseline-callable';
 import { DEV_SERVER_CONFIG } from './dev-config';
 import { createDevMailer } from './dev-mailer';
 import { createFakeObjectStorage } from './fake-object-storage';
@@ -11,9 +12,11 @@ import { createRecordingPushSender } from './recorded-pushes';
 
 const app = createEmulatorAdminApp(EMULATOR_PROJECT_ID);
 
-module.exports = createFunctions(app, () => ({
+const functions = createFunctions(app, () => ({
   objectStorage: createFakeObjectStorage(),
   pushSender: createRecordingPushSender(getFirestore(app)),
   mailer: createDevMailer(),
   config: DEV_SERVER_CONFIG,
 }));
+
+module.exports = { ...functions, runBaselineTransaction: createBaselineCallable(getFirestore(app)) };

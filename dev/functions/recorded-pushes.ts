@@ -1,16 +1,32 @@
+import { sortBy, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { PushMessage, PushSender } from '@/functions/src/bindings';
 
-const COLLECTION_NAME = 'devPushes';
+export const PUSH_BATCHES_COLLECTION = 'devPushBatches';
 
-/** Records pushes in Firestore, where a test in another process can read them. */
+export interface RecordedPushBatch {
+  userIds: string[];
+  /** JSON of the `PushMessage`s: one string costs the emulator about as little as a request to a gateway. */
+  messagesJson: string;
+  /** Epoch milliseconds. */
+  sentAt: number;
+}
+
+export function parsePushMessages({ messagesJson }: RecordedPushBatch): PushMessage[] {
+  return JSON.parse(messagesJson) as PushMessage[];
+}
+
+/** Records each batch as one Firestore document, which a test in another process can read. */
 export function createRecordingPushSender(firestore: Firestore): PushSender {
   return {
     async sendBatch(messages) {
-      const batch = firestore.batch();
-      for (const message of messages) batch.create(firestore.collection(COLLECTION_NAME).doc(), message);
-      await batch.commit();
+      const batch: RecordedPushBatch = {
+        userIds: uniq(messages.map(({ data }) => data.userId)),
+        messagesJson: JSON.stringify(messages),
+        sentAt: Date.now(),
+      };
+      await firestore.collection(PUSH_BATCHES_COLLECTION).add(batch);
       return { deadTokens: [] };
     },
   };
@@ -18,8 +34,9 @@ export function createRecordingPushSender(firestore: Firestore): PushSender {
 
 /** Returns the pushes that the Functions emulator sent to `userId`, oldest first. */
 export async function getRecordedPushes(firestore: Firestore, userId: string): Promise<PushMessage[]> {
-  const { docs } = await firestore.collection(COLLECTION_NAME).where('data.userId', '==', userId).get();
-  return docs
-    .sort((left, right) => left.createTime.toMillis() - right.createTime.toMillis())
-    .map((document) => document.data() as PushMessage);
+  const query = firestore.collection(PUSH_BATCHES_COLLECTION).where('userIds', 'array-contains', userId);
+  const batches = (await query.get()).docs.map((document) => document.data() as RecordedPushBatch);
+  return sortBy(batches, ['sentAt'])
+    .flatMap(parsePushMessages)
+    .filter(({ data }) => data.userId === userId);
 }

@@ -5,14 +5,17 @@ import type { User } from '@/domain/user';
 import type { ServerContext } from './context';
 import { readDocument } from './reads';
 
+export function sharesCategory(rep: Pick<User, 'categories'>, project: Pick<Project, 'categories'>): boolean {
+  return project.categories.some((category) => rep.categories.includes(category));
+}
+
 /** The server's copy of `isVisibleToRep` in firestore.rules. */
 export async function isProjectVisibleToRep(
   context: ServerContext,
   project: Project,
   user: User,
 ): Promise<boolean> {
-  const sharesCategory = project.categories.some((category) => user.categories.includes(category));
-  if (user.role !== 'rep' || project.status !== 'open' || !sharesCategory) return false;
+  if (user.role !== 'rep' || project.status !== 'open' || !sharesCategory(user, project)) return false;
   return (
     (await readDocument(context.collections.blocks.doc(getBlockId(project.designerId, user.id)))) === null
   );

@@ -5,11 +5,11 @@ import { getBlockId } from '@/domain/block';
 import { DAY_MS, getSeoulDate, type CalendarDate } from '@/domain/calendar-date';
 
 import type { ServerContext } from '../core/context';
+import { sharesCategory } from '../core/project-visibility';
 import { readPages, readQuery } from '../core/reads';
 import type { StoredProject } from '../core/stored-schemas';
 import { notifyUsers, type Notice } from '../notifications/notify-users';
 import { getRecipientCollection, type Recipient } from '../notifications/recipients';
-import { sharesCategory } from '../projects/route-project';
 import { notifyOverdueProjects, notifyUnopenedProposals } from './progress-notices';
 
 const MAX_IN_FILTER_VALUES = 30;
@@ -50,7 +50,6 @@ async function notifyDigestReps(context: ServerContext, date: CalendarDate, cuto
   const blockIds = await readBlockIds(context, projects);
   const query = getRecipientCollection(context)
     .where('role', '==', 'rep')
-    .where('deletionRequestedAt', '==', null)
     .where('isDigestEnabled', '==', true);
 
   for await (const page of readPages(query, REP_PAGE_SIZE)) {

@@ -8,7 +8,7 @@ import { isPushAllowed } from '@/domain/user';
 import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/reads';
 import type { StoredInboxEntry } from '../core/stored-schemas';
-import { readRecipients, type Recipient } from './recipients';
+import { isActiveRecipient, readRecipients, type Recipient } from './recipients';
 import { sendPushes, type Delivery } from './send-pushes';
 
 const BATCH_SIZE = 250;
@@ -88,21 +88,22 @@ export async function notifyUsers(
   context: ServerContext,
   notices: readonly Notice[],
   knownRecipients?: readonly Recipient[],
-): Promise<void> {
+): Promise<{ hasPushFailed: boolean }> {
   const userIds = notices.map(({ userId }) => userId);
   const recipientsById = keyBy(knownRecipients ?? (await readRecipients(context, userIds)), ({ id }) => id);
   const deliveries = notices.flatMap((notice) => {
-    const recipient = recipientsById[notice.userId];
-    return recipient ? [buildDelivery(notice, recipient, context.clock.now())] : [];
+    const recipient = recipientsById[notice.userId] ?? null;
+    return isActiveRecipient(recipient) ? [buildDelivery(notice, recipient, context.clock.now())] : [];
   });
 
-  await Promise.all(
+  const batchResults = await Promise.all(
     chunk(deliveries, BATCH_SIZE).map(async (batchDeliveries) => {
       const dueDeliveries = await storeEntries(context, batchDeliveries);
-      await sendPushes(
+      return sendPushes(
         context,
         dueDeliveries.filter(({ entry }) => entry.isPushPending),
       );
     }),
   );
+  return { hasPushFailed: batchResults.includes(false) };
 }

@@ -55,15 +55,17 @@ async function markPushed(context: ServerContext, messages: readonly PushMessage
   await batch.commit();
 }
 
-/** Sends one batch. A failure is logged and not thrown: the inbox entries exist, and stay pending. */
-export async function sendPushes(context: ServerContext, deliveries: readonly Delivery[]): Promise<void> {
+/** Sends one batch. After a failure it resolves to `false`: the inbox entries exist, and stay pending. */
+export async function sendPushes(context: ServerContext, deliveries: readonly Delivery[]): Promise<boolean> {
   const messages = deliveries.flatMap(buildPushMessages);
-  if (messages.length === 0) return;
+  if (messages.length === 0) return true;
   try {
     const { deadTokens } = await context.bindings.pushSender.sendBatch(messages);
     await markPushed(context, messages);
     await Promise.all(deadTokens.map((token) => removeDeadToken(context, token)));
+    return true;
   } catch (error) {
     logFailure('sendPushes', error, { messageCount: messages.length });
+    return false;
   }
 }

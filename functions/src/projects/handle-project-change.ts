@@ -2,10 +2,9 @@ import { groupBy, maxBy, sumBy } from 'es-toolkit';
 
 import { HOUR_MS } from '@/domain/calendar-date';
 import { LIMITS } from '@/domain/limits';
-import { isLiveProposal } from '@/domain/proposal';
 
 import type { ServerContext } from '../core/context';
-import { readDocuments, readPages } from '../core/reads';
+import { readDocuments, readPages, readQuery } from '../core/reads';
 import type { StoredProject, StoredProposal } from '../core/stored-schemas';
 import { notifyUsers, type Notice } from '../notifications/notify-users';
 import { getProjectCopy, hasStaleProjectCopy } from '../proposals/project-copy';
@@ -64,7 +63,11 @@ function buildProgressNotices(project: StoredProject, repProposals: readonly Sto
   return [{ ...notice, event: 'project_edited', occurrenceKey: `${project.id}_${editedAt}`, textParameters }];
 }
 
-async function propagateToProposals(context: ServerContext, project: StoredProject): Promise<void> {
+async function propagateToProposals(
+  context: ServerContext,
+  project: StoredProject,
+  blockedRepIds: readonly string[],
+): Promise<void> {
   const liveProposals: StoredProposal[] = [];
   for await (const page of readPages(queryProjectProposals(context, project))) {
     const proposals = page.map((snapshot) => snapshot.data());
@@ -75,7 +78,10 @@ async function propagateToProposals(context: ServerContext, project: StoredProje
       ),
     );
     await updateProjectCopies(context, project.id, proposals);
-    liveProposals.push(...proposals.filter(isLiveProposal));
+    // The blocks decide and not `hiddenByBlock`, whose trigger may not have run yet.
+    liveProposals.push(
+      ...proposals.filter(({ status, repId }) => status !== 'withdrawn' && !blockedRepIds.includes(repId)),
+    );
   }
 
   const proposalsByRep = Object.values(groupBy(liveProposals, ({ repId }) => repId));
@@ -90,6 +96,10 @@ export async function handleProjectChange(context: ServerContext, projectId: str
   const project = await reconcileProjectStatus(context, projectId);
   if (project === null || project.status === 'draft') return;
 
-  if (project.status === 'open') await routeProject(context, project);
-  if (project.status !== 'open' || project.editedAt !== null) await propagateToProposals(context, project);
+  const blocks = await readQuery(context.collections.blocks.where('designerId', '==', project.designerId));
+  const blockedRepIds = blocks.map(({ repId }) => repId);
+  if (project.status === 'open') await routeProject(context, project, blockedRepIds);
+  if (project.status !== 'open' || project.editedAt !== null) {
+    await propagateToProposals(context, project, blockedRepIds);
+  }
 }

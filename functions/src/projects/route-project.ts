@@ -1,31 +1,23 @@
-import { intersection } from 'es-toolkit';
-
 import type { ServerContext } from '../core/context';
-import { countDocuments, readDocument, readPages, readQuery } from '../core/reads';
+import { sharesCategory } from '../core/project-visibility';
+import { countDocuments, readDocument, readPages } from '../core/reads';
 import type { StoredProject } from '../core/stored-schemas';
 import { notifyUsers, type Notice } from '../notifications/notify-users';
-import { getRecipientCollection, readRecipients, type Recipient } from '../notifications/recipients';
+import { getRecipientCollection, readRecipients } from '../notifications/recipients';
 
 const REP_PAGE_SIZE = 1000;
-
-export function sharesCategory(
-  rep: Pick<Recipient, 'categories'>,
-  project: Pick<StoredProject, 'categories'>,
-): boolean {
-  return intersection(rep.categories, project.categories).length > 0;
-}
 
 /** A query takes one array filter. It filters by region, which leaves fewer reps than category does. */
 async function notifyRegionalReps(
   context: ServerContext,
   project: StoredProject,
   blockedRepIds: readonly string[],
-): Promise<void> {
+): Promise<{ hasPushFailed: boolean }> {
   const query = getRecipientCollection(context)
     .where('role', '==', 'rep')
-    .where('deletionRequestedAt', '==', null)
     .where('regions', 'array-contains', project.region);
 
+  let hasPushFailed = false;
   for await (const page of readPages(query, REP_PAGE_SIZE)) {
     const reps = page
       .map((snapshot) => snapshot.data())
@@ -36,8 +28,10 @@ async function notifyRegionalReps(
       refId: project.id,
       textParameters: { projectTitle: project.title },
     }));
-    await notifyUsers(context, notices, reps);
+    const result = await notifyUsers(context, notices, reps);
+    hasPushFailed ||= result.hasPushFailed;
   }
+  return { hasPushFailed };
 }
 
 /** The number of reps, in any region, whose feed shows `project`. */
@@ -50,7 +44,6 @@ async function countReachedReps(
     countDocuments(
       context.collections.users
         .where('role', '==', 'rep')
-        .where('deletionRequestedAt', '==', null)
         .where('categories', 'array-contains-any', project.categories),
     ),
     readRecipients(context, blockedRepIds),
@@ -59,19 +52,19 @@ async function countReachedReps(
 }
 
 /** Notifies the matching reps of an open project, and again only when its region or categories change. */
-export async function routeProject(context: ServerContext, project: StoredProject): Promise<void> {
-  const { projectStats, blocks } = context.collections;
+export async function routeProject(
+  context: ServerContext,
+  project: StoredProject,
+  blockedRepIds: readonly string[],
+): Promise<void> {
+  const statsReference = context.collections.projectStats.doc(project.id);
   const audience = [project.region, ...project.categories.toSorted()].join(',');
-  const [stats, designerBlocks] = await Promise.all([
-    readDocument(projectStats.doc(project.id)),
-    readQuery(blocks.where('designerId', '==', project.designerId)),
-  ]);
+  const stats = await readDocument(statsReference);
   if (stats === null || stats.routedAudience === audience) return;
 
-  const blockedRepIds = designerBlocks.map(({ repId }) => repId);
-  await notifyRegionalReps(context, project, blockedRepIds);
+  const repResult = await notifyRegionalReps(context, project, blockedRepIds);
   const count = await countReachedReps(context, project, blockedRepIds);
-  await notifyUsers(context, [
+  const designerResult = await notifyUsers(context, [
     {
       userId: project.designerId,
       event: 'project_routed',
@@ -79,5 +72,6 @@ export async function routeProject(context: ServerContext, project: StoredProjec
       textParameters: { projectTitle: project.title, count },
     },
   ]);
-  await projectStats.doc(project.id).update({ routedAudience: audience });
+  if (repResult.hasPushFailed || designerResult.hasPushFailed) return;
+  await statsReference.update({ routedAudience: audience });
 }

@@ -13,10 +13,10 @@ import { getProposalPrefix } from '@/domain/storage-paths';
 import { assertAccountActive, defineCallable, type Caller } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy, assertPathsUnderPrefix } from '../core/ownership';
+import { sharesCategory } from '../core/project-visibility';
 import { readDocuments } from '../core/reads';
 import { DEFAULT_SETTINGS, getSettingsReference } from '../core/settings';
 import type { StoredProposal } from '../core/stored-schemas';
-import { sharesCategory } from '../projects/route-project';
 import { buildLedgerEntry, postLedgerEntry } from '../wallet/post-ledger-entry';
 import { getProjectCopy } from './project-copy';
 
