@@ -21,6 +21,11 @@ function exitScript(exitCode: number): void {
   shutdown ??= runCleanupsAndExit(exitCode);
 }
 
+function handleError(error: unknown): void {
+  if (!shutdown) console.error(error instanceof Error ? error.message : error);
+  exitScript(1);
+}
+
 /** Runs a command-line script. An error is printed as its message, without a stack trace. */
 export function runScript(script: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
@@ -28,13 +33,6 @@ export function runScript(script: () => Promise<void>): void {
       exitScript(128 + constants.signals[signal]);
     });
   }
-  script().then(
-    () => {
-      exitScript(0);
-    },
-    (error: unknown) => {
-      if (!shutdown) console.error(error instanceof Error ? error.message : error);
-      exitScript(1);
-    },
-  );
+  process.on('uncaughtException', handleError);
+  script().then(() => exitScript(0), handleError);
 }

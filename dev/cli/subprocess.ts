@@ -3,11 +3,13 @@ import { once } from 'node:events';
 
 import { addCleanup } from './run-script';
 
+export type ProcessOptions = Omit<SpawnOptions, 'env'> & { env?: Record<string, string | undefined> };
+
 /** Starts a program, with this process's environment plus `options.env`, and stops it when the script ends. */
 export function startProcess(
   command: string,
   commandArguments: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): { child: ChildProcess; exitCode: Promise<number | null> } {
   const child = spawn(command, commandArguments, {
     stdio: 'inherit',
@@ -26,7 +28,7 @@ export function startProcess(
 export async function runProcess(
   command: string,
   commandArguments: string[],
-  options?: SpawnOptions,
+  options?: ProcessOptions,
 ): Promise<void> {
   const exitCode = await startProcess(command, commandArguments, options).exitCode;
   if (exitCode !== 0)

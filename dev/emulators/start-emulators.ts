@@ -8,9 +8,9 @@ import { LOOPBACK_HOST, PORT_OFFSETS, type PortName } from './ports';
 
 const EMULATOR_PORT_NAMES = (Object.keys(PORT_OFFSETS) as PortName[]).filter((name) => name !== 'app');
 
-/** The CLI's summary of ports, and the lines that it prints for every invocation of a function. */
+/** The CLI's progress and summary lines. What remains is warnings and the functions' own logs. */
 const ROUTINE_OUTPUT =
-  /Beginning execution|function initialized|function ignored|Loaded functions|Finished "|request verification passed|Debugger listening|For help, see|^[┌│├└]|Emulator Hub|reserved ports|^Issues\?|^\s*$/;
+  /^[i✔┌│├└]|^\s*$|Emulator Hub|reserved ports|^Issues\?|request verification passed|Debugger listening|For help, see/;
 
 interface EmulatorOptions {
   /** The interface that Auth, Firestore and Functions listen on. Defaults to loopback. */

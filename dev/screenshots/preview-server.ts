@@ -4,16 +4,15 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 
 import { resolveProjectPath } from '../cli/paths';
-import { runProcess } from '../cli/subprocess';
+import { runExpo } from '../cli/run-expo';
 import { getPort, LOOPBACK_HOST } from '../emulators/ports';
 
 const EXPORT_DIRECTORY = resolveProjectPath('dev/dist');
 
 export async function exportPreview(): Promise<void> {
   console.log('Exporting the browser preview…');
-  await runProcess('expo', ['export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY], {
+  await runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY], {
     cwd: resolveProjectPath('dev'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

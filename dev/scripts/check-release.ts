@@ -6,7 +6,7 @@ import { build } from 'esbuild';
 import { getFunctionsBuildOptions } from '../build/functions-bundle';
 import { resolveProjectPath } from '../cli/paths';
 import { runScript } from '../cli/run-script';
-import { runProcess } from '../cli/subprocess';
+import { runExpo } from '../cli/run-expo';
 
 const MAX_APP_BYTES = 8_000_000;
 const PLATFORMS = ['ios', 'android'] as const;
@@ -38,13 +38,9 @@ async function checkFunctions(): Promise<void> {
 
 async function checkApp(): Promise<void> {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await runProcess(
-    'expo',
-    ['export', ...platformArguments, '--source-maps', '--output-dir', EXPORT_DIRECTORY],
-    {
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  await runExpo(['export', ...platformArguments, '--source-maps', '--output-dir', EXPORT_DIRECTORY], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   const { fileMetadata } = await readJson<ExportMetadata>(path.join(EXPORT_DIRECTORY, 'metadata.json'));
 
   for (const platform of PLATFORMS) {

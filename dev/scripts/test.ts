@@ -29,7 +29,7 @@ runScript(async () => {
   const projectIdsFile = resolveProjectPath('.cache', `project-ids-${getPort('app')}.txt`);
   await writeFile(projectIdsFile, `${EMULATOR_PROJECT_ID}\n${RULES_PROJECT_ID}\n`);
 
-  const env = { ...process.env, GYEOL_PROJECT_IDS_FILE: projectIdsFile };
+  const env = { GYEOL_PROJECT_IDS_FILE: projectIdsFile };
   await Promise.race([runProcess('jest', process.argv.slice(2), { env }), exited]);
   await assertIndexesAreDeclared(compact((await readFile(projectIdsFile, 'utf8')).split('\n')));
 });

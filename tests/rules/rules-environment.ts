@@ -8,6 +8,8 @@ import {
 import { memoize } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
 
+import { RULES_PROJECT_ID } from '@/dev/emulators/ports';
+
 import { SEED_DOCUMENTS, SESSIONS_VALID_AFTER, type Fields } from './documents';
 
 export type Database = ReturnType<RulesTestContext['firestore']>;
@@ -38,7 +40,7 @@ export function setUpRulesEnvironment() {
     // The SDK logs every refused write.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: 'demo-gyeol-rules',
+      projectId: RULES_PROJECT_ID,
       firestore: { rules: readFileSync('firestore.rules', 'utf8') },
     });
   });
