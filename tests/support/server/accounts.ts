@@ -57,10 +57,9 @@ export function buildUser(id: string, overrides: Partial<User> = {}): User {
   };
 }
 
-/** Creates an Auth user that has no profile yet. */
-export async function createAccount(server: TestServer, id = createId('user')): Promise<TestAccount> {
+/** An account that can call functions in this process, without an Auth user behind it. */
+export function buildAccount(server: TestServer, id: string): TestAccount {
   const email = `${id}@example.com`;
-  await server.auth.createUser({ uid: id, email, password: TEST_PASSWORD });
   const login = { userId: id, email, authTimeSeconds: Math.floor(Date.now() / 1000) };
   return {
     id,
@@ -69,6 +68,14 @@ export async function createAccount(server: TestServer, id = createId('user')): 
     login,
     call: (callable, data) => callable(server, { login, data }),
   };
+}
+
+/** Creates an Auth user that has no profile yet. */
+export async function createAccount(server: TestServer, id = createId('user')): Promise<TestAccount> {
+  const { email, password } = buildAccount(server, id);
+  await server.auth.createUser({ uid: id, email, password });
+  // Built again, so that the login is not older than the Auth user.
+  return buildAccount(server, id);
 }
 
 export async function createDesigner(server: TestServer, user: Partial<User> = {}): Promise<TestAccount> {
