@@ -10,7 +10,7 @@ const PREFIX = 'users/designer/projects/cafe';
 const IMAGE_PATH = `${PREFIX}/image.jpg`;
 const REFUSED_PATH = `${PREFIX}/refused.jpg`;
 
-function createStore({ byteLength = 400, status = 200 } = {}) {
+function createStore({ byteLength = 400, statuses = [200] } = {}) {
   const signMediaUrls = jest.fn(({ requests }: CallableInput<'signMediaUrls'>) =>
     Promise.resolve({
       urls: requests.map(({ path }) => (path === REFUSED_PATH ? null : `signed:${path}`)),
@@ -19,7 +19,7 @@ function createStore({ byteLength = 400, status = 200 } = {}) {
   );
   const upload = (_url: string, options?: UploadOptions) => {
     options?.onProgress?.({ bytesSent: 100, totalBytes: byteLength });
-    return Promise.resolve({ status, body: '', headers: {} });
+    return Promise.resolve({ status: statuses.shift() ?? 0, body: '', headers: {} });
   };
   const store = createHttpMediaStore({ signMediaUrls, openFile: () => ({ size: byteLength, upload }) });
   return { store, signMediaUrls };
@@ -79,11 +79,22 @@ test('upload reports its progress as a fraction', async () => {
   expect(onProgress.mock.calls).toEqual([[0.25]]);
 });
 
-test('upload rejects when the storage server returns an error status', async () => {
-  const { store } = createStore({ status: 503 });
+test('upload succeeds after two transient server errors', async () => {
+  const { store } = createStore({ statuses: [500, 503, 200] });
 
-  await expect(store.upload('file:///image.jpg', IMAGE_PATH)).rejects.toMatchObject({ code: 'unavailable' });
+  await expect(store.upload('file:///image.jpg', IMAGE_PATH)).resolves.toBeUndefined();
 });
+
+test.each([{ statuses: [403, 200] }, { statuses: [503, 503, 503, 200] }])(
+  'upload gives up before the 200 of $statuses',
+  async ({ statuses }) => {
+    const { store } = createStore({ statuses: [...statuses] });
+
+    await expect(store.upload('file:///image.jpg', IMAGE_PATH)).rejects.toMatchObject({
+      code: 'unavailable',
+    });
+  },
+);
 
 test.each([0, 20_971_521])('upload rejects a PDF of %d bytes and names the limit', async (byteLength) => {
   const { store } = createStore({ byteLength });

@@ -11,6 +11,7 @@ import type { MediaStore } from './bindings';
 
 /** A cached URL is replaced this long before it expires, which leaves time to start the download. */
 const EXPIRY_MARGIN_MS = 60_000;
+const SERVER_ERROR_RETRY_COUNT = 2;
 
 export interface HttpMediaStoreOptions {
   signMediaUrls: (input: CallableInput<'signMediaUrls'>) => Promise<CallableOutput<'signMediaUrls'>>;
@@ -47,10 +48,15 @@ function createUrlSigner(
   };
 }
 
-async function assertTransferSucceeds(transfer: Promise<{ status: number }>): Promise<void> {
-  const { status } = await transfer.catch((error: unknown) => {
+/** Repeats `transfer` after a 5xx status, which the S3 protocol defines as transient. */
+async function runTransfer(
+  transfer: () => Promise<{ status: number }>,
+  retryCount = SERVER_ERROR_RETRY_COUNT,
+): Promise<void> {
+  const { status } = await transfer().catch((error: unknown) => {
     throw new CodedError('unavailable', 'The connection to the storage server failed.', { cause: error });
   });
+  if (status >= 500 && retryCount > 0) return runTransfer(transfer, retryCount - 1);
   if (status >= 300) throw new CodedError('unavailable', `The storage server returned status ${status}.`);
 }
 
@@ -72,7 +78,7 @@ export function createHttpMediaStore({ signMediaUrls, openFile }: HttpMediaStore
       }
 
       const { url } = await signUrl({ operation: 'upload', path, mime, byteLength: file.size });
-      await assertTransferSucceeds(
+      await runTransfer(() =>
         file.upload(url, {
           httpMethod: 'PUT',
           headers: { 'Content-Type': mime },
@@ -94,7 +100,7 @@ export function createHttpMediaStore({ signMediaUrls, openFile }: HttpMediaStore
 
     async remove(path) {
       const { url } = await signUrl({ operation: 'delete', path });
-      await assertTransferSucceeds(fetch(url, { method: 'DELETE' }));
+      await runTransfer(() => fetch(url, { method: 'DELETE' }));
     },
   };
 }

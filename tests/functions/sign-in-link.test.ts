@@ -10,11 +10,17 @@ import { redeemLink } from '@/functions/src/accounts/redeem-link';
 import { requestSignInLink } from '@/functions/src/accounts/request-sign-in-link';
 import { createProfile } from '@/functions/src/profiles/create-profile';
 import { registerPushToken } from '@/functions/src/profiles/register-push-token';
-import { buildProfile, createAccount, createDesigner, createId } from '@/tests/support/server/accounts';
+import {
+  buildProfile,
+  createAccount,
+  createDesigner,
+  createId,
+  type TestAccount,
+} from '@/tests/support/server/accounts';
 import { signInWithPassword, signInWithToken } from '@/tests/support/server/auth-api';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import { getUser } from '@/tests/support/server/queries';
-import { getEmulatorServer } from '@/tests/support/server/test-server';
+import { getEmulatorServer, type TestServer } from '@/tests/support/server/test-server';
 
 const MINUTE_MS = 60_000;
 
@@ -38,6 +44,10 @@ function createEmail() {
 
 function requestLink(email: string, language: Language = 'en') {
   return requestSignInLink(server, { login: null, data: { email, language } });
+}
+
+async function requestFiveLinks(email: string) {
+  for (let count = 0; count < 5; count++) await requestLink(email).catch(getErrorCode);
 }
 
 function redeemCode(code: unknown) {
@@ -93,14 +103,14 @@ describe('requestSignInLink', () => {
 
   test('refuses the sixth link of an hour, however the address is typed', async () => {
     const email = createEmail();
-    for (const _ of range(5)) await requestLink(email);
+    await requestFiveLinks(email);
 
     await expect(requestLink(` ${email.toUpperCase()} `)).rejects.toMatchObject({ code: 'link-limit' });
   });
 
   test('sends a sixth link after an hour', async () => {
     const email = createEmail();
-    for (const _ of range(5)) await requestLink(email);
+    await requestFiveLinks(email);
     clockOffsetMs = 60 * MINUTE_MS;
 
     await requestLink(email);
@@ -124,7 +134,7 @@ describe('requestSignInLink', () => {
     test('refuses with mail-failed, without using up the hourly limit', async () => {
       const email = createEmail();
       failMail(email);
-      for (const _ of range(5)) await requestLink(email).catch(getErrorCode);
+      await requestFiveLinks(email);
 
       await expect(requestLink(email)).rejects.toMatchObject({ code: 'mail-failed' });
     });
@@ -237,7 +247,9 @@ describe('redeemLink', () => {
 });
 
 describe('redeemLink into an unverified account', () => {
-  async function claimAccount(createEarlierAccount = createDesigner) {
+  async function claimAccount(
+    createEarlierAccount: (server: TestServer) => Promise<TestAccount> = createDesigner,
+  ) {
     const account = await createEarlierAccount(server);
     return { account, ...(await redeemCode(await receiveCode(account.email))) };
   }
