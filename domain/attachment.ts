@@ -1,11 +1,14 @@
 import * as z from 'zod';
 
 import { DAY_MS } from './calendar-date';
+import { LIMITS } from './limits';
 import { mediaItemSchema, storagePathSchema, type MediaItem, type MediaMimeType } from './media';
 import { getThumbnailPath } from './storage-paths';
 
 /** The server deletes an upload that no document references after 7 days. */
 const UNREFERENCED_UPLOAD_LIFETIME_MS = 3 * DAY_MS;
+
+export const PDF_LIMIT_MEGABYTES = LIMITS.pdfBytes / 1024 ** 2;
 
 const filePathsSchema = z.object({
   storagePath: storagePathSchema,

@@ -19,3 +19,7 @@ export function toCalendarDate(date: Date): CalendarDate {
 export function toLocalDate(calendarDate: CalendarDate): Date {
   return new Date(`${calendarDate}T12:00:00`);
 }
+
+export function addCalendarDays(calendarDate: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(calendarDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}

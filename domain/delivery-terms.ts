@@ -31,3 +31,20 @@ export function includesInstallation(deliveryTerms: string): boolean {
     !EXCLUSION_PATTERNS.some((pattern) => pattern.test(text))
   );
 }
+
+function splitTerms(deliveryTerms: string): string[] {
+  return deliveryTerms.split(/,\s+|\n/).map((term) => term.trim());
+}
+
+/** Whether `phrase` is one whole term of `deliveryTerms`, and not part of a sentence that may deny it. */
+export function hasDeliveryPhrase(deliveryTerms: string, phrase: string): boolean {
+  return splitTerms(deliveryTerms).includes(phrase);
+}
+
+/** Appends `phrase` to `deliveryTerms`, or removes it when it is already one of the terms. */
+export function toggleDeliveryPhrase(deliveryTerms: string, phrase: string): string {
+  const terms = hasDeliveryPhrase(deliveryTerms, phrase)
+    ? splitTerms(deliveryTerms).filter((term) => term !== phrase)
+    : [deliveryTerms.replace(/[,\s]+$/, ''), phrase];
+  return terms.filter(Boolean).join(', ');
+}

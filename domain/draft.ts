@@ -71,6 +71,10 @@ export function getDraftMedia(draft: Draft): MediaItem[] {
   return draft.attachments.map(({ item }) => item);
 }
 
+export function getDraftImagePaths(draft: Draft): string[] {
+  return draft.attachments.map(({ item }) => item.storagePath);
+}
+
 /** Returns `null` while a field does not parse or is over its limit. */
 export function getDraftVersion(draft: ProjectDraft): ProjectVersion | null {
   const content = projectDraftFormSchema.safeParse(draft.values).data;
@@ -139,6 +143,15 @@ export function isBlankDraft(draft: Draft): boolean {
 /** Whether `proposal` holds everything that `draft` does. */
 export function isDraftOfProposal(draft: ProposalDraft, proposal: Proposal): boolean {
   const fields = proposalFieldsSchema.safeParse(draft.values).data;
-  const imagePaths = getDraftMedia(draft).map(({ storagePath }) => storagePath);
+  const imagePaths = getDraftImagePaths(draft);
   return fields !== undefined && isEqual({ ...proposal, ...fields, imagePaths }, proposal);
+}
+
+/** A rep has one draft for each project. */
+export function findProposalDraft(drafts: readonly Draft[], projectId: string): ProposalDraft | undefined {
+  return drafts.filter((draft) => draft.type === 'proposal').find((draft) => draft.projectId === projectId);
+}
+
+export function isProjectClosed({ status }: Pick<Project, 'status'>): boolean {
+  return status === 'completed' || status === 'cancelled';
 }

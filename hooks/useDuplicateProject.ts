@@ -11,8 +11,7 @@ import { narrowToCategory } from '@/domain/project-duplicate';
 import { createId } from '@/services/firebase/create-id';
 
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-import { useProject } from './useProject';
-import { useProjectMedia } from './useProjectMedia';
+import { useStoredProject } from './useStoredProject';
 
 /** Opens a copy of a project, whole or for one category, as a new draft. Its files are copied in the background. */
 export function useDuplicateProject(
@@ -21,11 +20,11 @@ export function useDuplicateProject(
   const { t } = useTranslation();
   const { firebase } = useBindings();
   const { manager } = useDrafts();
-  const { data: project } = useProject(projectId);
-  const { data: media } = useProjectMedia(projectId);
+  const { data: stored } = useStoredProject(projectId);
 
   const action = useAsyncAction(async (category?: Category) => {
-    if (!project || !media) throw new CodedError('unavailable', `Project ${projectId} has not loaded.`);
+    if (!stored) throw new CodedError('unavailable', `Project ${projectId} has not loaded.`);
+    const { project, media } = stored;
     const content = category
       ? narrowToCategory(project, category, t(`catalog.category.${category}`))
       : project;
@@ -36,5 +35,5 @@ export function useDuplicateProject(
     await manager.store.flush();
   });
 
-  return { ...action, isReady: Boolean(project && media) };
+  return { ...action, isReady: Boolean(stored) };
 }

@@ -1,11 +1,8 @@
-import { useStore } from 'zustand';
-
-import { useDrafts } from '@/contexts/DraftsContext';
+import { useDraftState } from './useDraftState';
 
 /** How many drafts of projects and proposals exist only on this phone. They stay on it after sign-out. */
 export function useUnsyncedWork(): number {
-  return useStore(
-    useDrafts().manager.store.state,
+  return useDraftState(
     ({ draftsById }) => Object.values(draftsById).filter(({ editedAt }) => editedAt !== null).length,
   );
 }

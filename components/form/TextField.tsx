@@ -26,6 +26,7 @@ type InputOptions = Pick<
   | 'textContentType'
   | 'returnKeyType'
   | 'editable'
+  | 'selectTextOnFocus'
   | 'testID'
 >;
 
@@ -34,6 +35,8 @@ export interface TextFieldProps<TValues extends FieldValues, TOutput>
   /** Shows a character counter. Typing is never cut off: the schema reports the excess. */
   lengthLimit?: number;
   isPassword?: boolean;
+  /** Replaces `label` for screen readers, where several fields share a short label. */
+  accessibilityLabel?: string;
   /** Runs on the return key. Without it, the key moves to the next input. */
   onSubmitEditing?: () => void;
   /** Returns a line to show under the input, such as the parsed value. */
@@ -54,6 +57,7 @@ export function TextField<TValues extends FieldValues, TOutput>({
   style,
   lengthLimit,
   isPassword = false,
+  accessibilityLabel = label,
   onSubmitEditing,
   formatPreview,
   ...inputOptions
@@ -101,7 +105,7 @@ export function TextField<TValues extends FieldValues, TOutput>({
         {...(!inputOptions.multiline && returnKeyProps)}
         {...(isPassword && passwordProps)}
         {...inputOptions}
-        aria-label={label}
+        aria-label={accessibilityLabel}
         accessibilityHint={isRequired ? t('common.form.required') : hint}
         value={value}
         onChangeText={setValue}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ProjectEditor } from '@/components/project-editor/ProjectEditor';
+
+export default function NewProjectRoute(): ReactNode {
+  return <ProjectEditor projectId={null} />;
+}

@@ -1,0 +1,117 @@
+import type { ReactNode, Ref } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInputInstance } from 'react-native';
+
+import { ChoiceChipsField } from '@/components/form/ChoiceChipsField';
+import { MoneyField } from '@/components/form/MoneyField';
+import { TextField } from '@/components/form/TextField';
+import { UnitToggle } from '@/components/form/UnitToggle';
+import { QuoteBreakdown } from '@/components/quotes/QuoteBreakdown';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { AREA_UNITS, PROPOSAL_UNITS } from '@/domain/catalog';
+import { getRequirement, type Project } from '@/domain/project';
+import { parsePricing, PRICING_FIELD_NAMES } from '@/domain/proposal-form';
+import type { ProposalControl } from '@/hooks/useProposalForm';
+import { useQuoteText } from '@/hooks/useQuoteText';
+
+const VAT_BASES = [false, true];
+
+interface PriceSectionProps {
+  control: ProposalControl;
+  priceInputRef: Ref<TextInputInstance>;
+}
+
+export function PriceSection({ control, priceInputRef }: PriceSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatVatBasis } = useQuoteText();
+  return (
+    <SectionCard icon="pricetag-outline" title={t('proposalEditor.price.title')}>
+      <MoneyField
+        ref={priceInputRef}
+        control={control}
+        name="unitPrice"
+        label={t('proposalEditor.price.unitPrice')}
+        placeholder={t('proposalEditor.price.unitPricePlaceholder')}
+        returnKeyType="done"
+        selectTextOnFocus
+        isRequired
+      />
+      <ChoiceChipsField
+        control={control}
+        name="unit"
+        label={t('proposalEditor.price.unit')}
+        options={PROPOSAL_UNITS.map((unit) => ({ value: unit, label: t(`catalog.unit.${unit}`) }))}
+        isRequired
+      />
+      <CoverageField control={control} />
+      <ChoiceChipsField
+        control={control}
+        name="isVatIncluded"
+        label={t('proposalEditor.price.vat')}
+        options={VAT_BASES.map((isVatIncluded) => ({
+          value: isVatIncluded,
+          label: formatVatBasis(isVatIncluded),
+        }))}
+      />
+      <MoneyField
+        control={control}
+        name="deliveryFee"
+        label={t('proposalEditor.price.deliveryFee')}
+        placeholder={t('common.notStated')}
+        hint={t('proposalEditor.price.deliveryFeeHint')}
+        returnKeyType="done"
+      />
+    </SectionCard>
+  );
+}
+
+function CoverageField({ control }: { control: ProposalControl }): ReactNode {
+  const { t } = useTranslation();
+  const [unit, category] = useWatch({ control, name: ['unit', 'category'] });
+  const { field: areaUnit } = useController({ control, name: 'coverageUnit' });
+  if (unit === null || unit === 'm2') return null;
+
+  const label =
+    unit === 'ea'
+      ? t('proposalEditor.price.coverageEach')
+      : t('proposalEditor.price.coverage', { unit: t(`catalog.unit.${unit}`) });
+  return (
+    <TextField
+      control={control}
+      name="coverageArea"
+      label={label}
+      placeholder={t('proposalEditor.price.optional')}
+      hint={t(`proposalEditor.price.${category === 'paint' ? 'paintCoverageHint' : 'coverageHint'}`)}
+      keyboardType="decimal-pad"
+      suffix={
+        <UnitToggle label={label} units={AREA_UNITS} value={areaUnit.value} onChange={areaUnit.onChange} />
+      }
+    />
+  );
+}
+
+/** The total as the designer will see it, updated as the rep types. */
+export function QuotePreview({
+  control,
+  project,
+}: {
+  control: ProposalControl;
+  project: Project | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [category, unitPrice, unit, coverageArea, coverageUnit, isVatIncluded, deliveryFee] = useWatch({
+    control,
+    name: ['category', ...PRICING_FIELD_NAMES],
+  });
+  const pricing = parsePricing({ unitPrice, unit, coverageArea, coverageUnit, isVatIncluded, deliveryFee });
+  if (pricing === null || project === null || category === null) return null;
+
+  return (
+    <QuoteBreakdown
+      title={t('proposalEditor.price.preview')}
+      pricing={pricing}
+      requirement={getRequirement(project, category)}
+    />
+  );
+}
