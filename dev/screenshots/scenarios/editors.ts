@@ -1,0 +1,86 @@
+import { SEED_PROJECT_IDS } from '../../seed/seed-ids';
+import type { AppDriver } from '../app-driver';
+import { withGenericStates, type Scenario } from '../scenario';
+
+const IMAGE_PATHS = ['loft-office', 'plan-office'].map((name) => `dev/seed/images/${name}.jpg`);
+const PDF_PATH = 'dev/seed/images/floor-plans.pdf';
+
+const newProject = { screen: 'project-editor', account: 'designer', path: '/designer/projects/new' };
+const editProject = { ...newProject, path: `/designer/projects/${SEED_PROJECT_IDS.office}/edit` };
+const propose = {
+  screen: 'proposal-editor',
+  account: 'rep-stone',
+  path: `/rep/projects/${SEED_PROJECT_IDS.office}/propose`,
+};
+
+async function addProjectFiles(app: AppDriver, source: 'perspective' | 'pdf', paths: string[]): Promise<void> {
+  await app.press(app.t('media.attachments.add'));
+  await app.pickFiles(app.t(`media.attachments.source.${source}`), paths);
+  await app.waitUntilStill();
+}
+
+async function showUploadStates(app: AppDriver): Promise<void> {
+  await addProjectFiles(app, 'pdf', [PDF_PATH]);
+  await addProjectFiles(app, 'perspective', [...IMAGE_PATHS.slice(0, 1), PDF_PATH]);
+  await app.failUploads();
+  await addProjectFiles(app, 'perspective', IMAGE_PATHS.slice(1));
+  await app.pauseUploads();
+  await addProjectFiles(app, 'perspective', IMAGE_PATHS.slice(0, 1));
+  await app.scrollBy(380);
+}
+
+async function reuseFirstProposal(app: AppDriver): Promise<void> {
+  await app.page.getByRole('button').filter({ hasText: '₩' }).first().click();
+  await app.waitUntilStill();
+}
+
+async function openConfirmation(app: AppDriver): Promise<void> {
+  await reuseFirstProposal(app);
+  await app.press(app.t('proposalEditor.delivery.inDays', { days: 7 }));
+  await app.press(app.t('proposalEditor.send'));
+}
+
+export const scenarios: Scenario[] = [
+  ...withGenericStates(editProject),
+  { ...editProject, screen: 'project-editor-materials', state: 'content', steps: (app) => app.scrollBy(700) },
+  { ...editProject, state: 'budget', steps: (app) => app.scrollBy(5000) },
+  { ...editProject, state: 'file-dialog', steps: (app) => app.press(app.t('media.attachments.status.uploaded')) },
+  { ...editProject, state: 'gone', path: `/designer/projects/${SEED_PROJECT_IDS.completed}/edit` },
+  { ...newProject, state: 'empty' },
+  { ...newProject, state: 'invalid', steps: (app) => app.press(app.t('projectEditor.publish')) },
+  { ...newProject, state: 'add-dialog', steps: (app) => app.press(app.t('media.attachments.add')) },
+  { ...newProject, state: 'uploads', steps: showUploadStates },
+  {
+    ...newProject,
+    state: 'permission-denied',
+    steps: async (app) => {
+      await app.denyPhotoAccess();
+      await app.press(app.t('media.attachments.add'));
+      await app.press(app.t('media.attachments.source.photo'));
+      await app.scrollBy(380);
+    },
+  },
+
+  ...withGenericStates(propose),
+  { ...propose, screen: 'proposal-editor-price', state: 'content', steps: reuseFirstProposal },
+  { ...propose, screen: 'send-confirmation', state: 'content', steps: openConfirmation },
+  {
+    ...propose,
+    state: 'delivery',
+    steps: async (app) => {
+      await reuseFirstProposal(app);
+      await app.scrollTo(app.t('proposalEditor.price.preview'));
+    },
+  },
+  {
+    ...propose,
+    state: 'earlier-dialog',
+    steps: async (app) => {
+      await reuseFirstProposal(app);
+      await app.press(app.t('proposalEditor.earlier.title'));
+    },
+  },
+  { ...propose, state: 'invalid', steps: (app) => app.press(app.t('proposalEditor.send')) },
+  { ...propose, state: 'no-points', account: 'rep-no-points', steps: (app) => app.press(app.t('proposalEditor.send')) },
+  { ...propose, state: 'gone', path: `/rep/projects/${SEED_PROJECT_IDS.completed}/propose` },
+];

@@ -1,0 +1,28 @@
+import UPNG from '@pdf-lib/upng';
+
+import { flattenPng } from './flatten-png';
+
+const SIZE = 16;
+
+/** A square PNG of one colour. */
+function buildPng(rgba: number[]) {
+  const pixels = Uint8Array.from({ length: SIZE * SIZE * 4 }, (_value, index) => rgba[index % 4] ?? 0);
+  return UPNG.encode([pixels.buffer], SIZE, SIZE, 0);
+}
+
+function getFirstPixel(png: Uint8Array | null) {
+  const [frame = new ArrayBuffer(0)] = UPNG.toRGBA8(UPNG.decode(Uint8Array.from(png ?? []).buffer));
+  return [...new Uint8Array(frame, 0, 4)];
+}
+
+test('a transparent black pixel becomes white', () => {
+  expect(getFirstPixel(flattenPng(buildPng([0, 0, 0, 0])))).toEqual([255, 255, 255, 255]);
+});
+
+test('a half-transparent pixel is blended with white', () => {
+  expect(getFirstPixel(flattenPng(buildPng([0, 0, 255, 128])))).toEqual([127, 127, 255, 255]);
+});
+
+test('an opaque image is not encoded again', () => {
+  expect(flattenPng(buildPng([0, 0, 0, 255]))).toBeNull();
+});
