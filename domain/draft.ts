@@ -67,6 +67,13 @@ export function toProjectVersion(content: ProjectContent, media: readonly MediaI
   };
 }
 
+/** Copies `values`, because the form changes its own object in place. */
+export function withValues(draft: Draft, values: Draft['values']): Draft {
+  return draft.type === 'project'
+    ? { ...draft, values: projectValuesSchema.parse(values) }
+    : { ...draft, values: proposalValuesSchema.parse(values) };
+}
+
 export function getDraftMedia(draft: Draft): MediaItem[] {
   return draft.attachments.map(({ item }) => item);
 }

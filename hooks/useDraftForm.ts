@@ -1,4 +1,4 @@
-import { cloneDeep, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { useEffect } from 'react';
 import {
   useForm,
@@ -33,8 +33,7 @@ export function useDraftForm<Values extends Draft['values'] & FieldValues, Outpu
         formState: { values: true },
         callback: ({ values, name = '' }) => {
           if (isEqual(values, store.getDraft(draft.id)?.values)) return;
-          // The form changes `values` in place.
-          store.editDraft<Draft & { values: Values }>(draft.id, { values: cloneDeep(values) });
+          store.editValues(draft.id, values);
           const invalidNames = dependentNames[name]?.filter(
             (dependentName) => getFieldState(dependentName).invalid,
           );

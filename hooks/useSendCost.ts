@@ -1,5 +1,4 @@
-import { useBalance } from './useBalance';
-import { useMarketplaceSettings } from './useMarketplaceSettings';
+import { useProposalAllowance } from './useProposalAllowance';
 
 export interface SendCost {
   cost: number;
@@ -7,8 +6,7 @@ export interface SendCost {
 }
 
 /** What a proposal costs and what the rep has, or `null` until both are known. */
-export function useSendCost(): SendCost | null {
-  const { data: settings } = useMarketplaceSettings();
-  const { data: balance } = useBalance();
-  return settings === undefined || balance === undefined ? null : { cost: settings.proposalCost, balance };
+export function useSendCost(projectId: string): SendCost | null {
+  const { cost, balance } = useProposalAllowance(projectId);
+  return cost === undefined || balance === undefined ? null : { cost, balance };
 }

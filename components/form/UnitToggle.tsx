@@ -26,6 +26,8 @@ export function UnitToggle<Unit extends QuantityUnit>({
 }: UnitToggleProps<Unit>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const getName = (unit: QuantityUnit): string => t(`catalog.unit.${unit}`);
+  const getSymbol = (unit: QuantityUnit): string => t(`catalog.unitSymbol.${unit}`);
   return (
     <View role="radiogroup" style={styles.row}>
       {units.map((unit) => (
@@ -33,7 +35,7 @@ export function UnitToggle<Unit extends QuantityUnit>({
           key={unit}
           role="radio"
           aria-checked={unit === value}
-          aria-label={`${label}: ${t(`catalog.unit.${unit}`)}`}
+          aria-label={`${label}: ${getName(unit)}`}
           onPress={() => {
             playSelectionHaptic();
             onChange(unit);
@@ -45,7 +47,7 @@ export function UnitToggle<Unit extends QuantityUnit>({
           ]}
         >
           <Typography variant="label" tone={unit === value ? 'primary' : 'muted'}>
-            {t(`catalog.unitSymbol.${unit}`)}
+            {getSymbol(unit)}
           </Typography>
         </Touchable>
       ))}

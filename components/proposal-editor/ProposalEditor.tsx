@@ -56,7 +56,7 @@ export function ProposalEditor({
   const { discard, fork } = useDraftActions(draft, onForked);
   const [confirmedFields, setConfirmedFields] = useState<ProposalFields | null>(null);
   const submission = useProposalSubmission(draft, sentProposals, () => setConfirmedFields(null));
-  const sendCost = useSendCost();
+  const sendCost = useSendCost(projectId);
   const hint = useSubmitHint(attachments, t('proposalEditor.offlineHint'));
   const priceInputRef = useRef<TextInputInstance>(null);
   const sentCount = sentProposals.filter(

@@ -39,7 +39,7 @@ export class DraftManager {
     const draft = this.store.getDraft(draftId);
     if (!draft) return;
     const attachments = change(draft.attachments);
-    this.store.editDraft(draftId, { attachments });
+    this.store.patchDraft(draftId, { attachments, editedAt: Date.now() });
     const droppedPaths = difference(listAttachmentPaths(draft.attachments), listAttachmentPaths(attachments));
     void this.files.removeLocalFiles(droppedPaths);
     void this.files.removeUploads(difference(droppedPaths, draft.submittedPaths));

@@ -2,7 +2,7 @@ import { attemptAsync, keyBy, omit, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Attachment } from '@/domain/attachment';
-import { isBlankDraft, type Draft } from '@/domain/draft';
+import { isBlankDraft, withValues, type Draft } from '@/domain/draft';
 import { getDraftKey, readDrafts, removeAllDrafts, writeDraft } from '@/services/drafts/draft-storage';
 
 export interface DraftsState {
@@ -75,14 +75,15 @@ export class DraftStore {
     this.state.setState(({ draftsById }) => ({ draftsById: { ...draftsById, [draft.id]: draft } }));
   }
 
-  /** Records `changes` without counting them as an edit. Does nothing when the draft is gone. */
+  /** Does nothing when the draft is gone. A change by the user also sets `editedAt`. */
   patchDraft<Type extends Draft = Draft>(id: string, changes: Partial<Type>): void {
     const draft = this.getDraft(id);
     if (draft) this.putDraft({ ...draft, ...changes });
   }
 
-  editDraft<Type extends Draft = Draft>(id: string, changes: Partial<Type>): void {
-    this.patchDraft<Type>(id, { ...changes, editedAt: Date.now() });
+  editValues(id: string, values: Draft['values']): void {
+    const draft = this.getDraft(id);
+    if (draft) this.putDraft({ ...withValues(draft, values), editedAt: Date.now() });
   }
 
   patchAttachments(id: string, storagePaths: readonly string[], changes: Partial<Attachment>): void {

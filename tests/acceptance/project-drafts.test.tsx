@@ -98,7 +98,7 @@ test('an upload that is cut halfway finishes after a restart', async () => {
 test('a sync whose reply is lost is not taken for a conflict after a restart', async () => {
   const { designer, app } = await openNewProject();
   await fillField('Title', 'First version');
-  app.dropResponses('firestore', ':commit');
+  app.dropResponsesFrom('firestore', ':commit');
   await pressControl('Save draft');
   const { id } = await waitForOnlyProject(server, designer.id);
   await app.goOffline();
@@ -140,7 +140,10 @@ test('a late sync never overwrites a published project', async () => {
   await app.goOnline();
 
   await waitUntilDraftsAreSynced();
-  expect(await getTitlesWithStatus(designer.id)).toEqual(['Published, open, 1 file', 'This phone, draft, 1 file']);
+  expect(await getTitlesWithStatus(designer.id)).toEqual([
+    'Published, open, 1 file',
+    'This phone, draft, 1 file',
+  ]);
 });
 
 test('changes typed after a publish whose reply was lost can be applied to the project', async () => {
@@ -148,7 +151,7 @@ test('changes typed after a publish whose reply was lost can be applied to the p
   await fillRequiredProjectFields('First version');
   await addProjectFiles();
   await waitForUpload('lobby.jpg');
-  app.dropResponses('functions', 'publishProject');
+  app.dropResponses('functions');
   await pressControl('Publish');
   await waitForOnlyProject(server, designer.id);
   await app.goOffline();

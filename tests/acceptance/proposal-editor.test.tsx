@@ -13,7 +13,12 @@ import { renderApp } from '../support/app/render-app';
 import { fillField, pressControl, pressText } from '../support/app/user-actions';
 import { createRep } from '../support/server/accounts';
 import { acceptAsDesigner } from '../support/server/arrangements';
-import { createOpenProject, createProposal, getDateFromToday, saveSettings } from '../support/server/marketplace';
+import {
+  createOpenProject,
+  createProposal,
+  getDateFromToday,
+  saveSettings,
+} from '../support/server/marketplace';
 import { getLedgerEntries, getProjectProposals, getWalletBalance } from '../support/server/queries';
 import { getEmulatorServer } from '../support/server/test-server';
 
@@ -32,7 +37,7 @@ async function openEditor({ balance = 25, ...content }: Partial<ProjectContent> 
 /** The proposal is charged for, but the connection is cut before the reply, and the app is then killed. */
 async function restartAfterLostReply() {
   const { project, rep, app, editorUrl } = await openEditor();
-  app.dropResponses('functions', 'sendProposal');
+  app.dropResponses('functions');
   app.dropResponses('firestore');
   await sendAndConfirm();
   await waitFor(async () => expect(await getWalletBalance(server, rep.id)).toBe(15));
@@ -230,20 +235,34 @@ test('a project that closes while the rep is writing says so, and keeps what was
 });
 
 type Editor = Awaited<ReturnType<typeof openEditor>>;
-const updateDocument = (path: string, fields: object) => server.firestore.doc(path).set(fields, { merge: true });
+const updateDocument = (path: string, fields: object) =>
+  server.firestore.doc(path).set(fields, { merge: true });
 
 test.each([
   ['Not enough points', ({ rep }: Editor) => updateDocument(`wallets/${rep.id}`, { balance: 5 })],
-  ['This project is closed.', ({ project }: Editor) => updateDocument(`projects/${project.id}`, { status: 'completed' })],
+  [
+    'This project is closed.',
+    ({ project }: Editor) => updateDocument(`projects/${project.id}`, { status: 'completed' }),
+  ],
   [
     'This designer isn’t accepting proposals from you.',
-    ({ project, rep }: Editor) => 
-      updateDocument(`blocks/${project.designer.id}_${rep.id}`, { designerId: project.designer.id, repId: rep.id, repName: '', repCompany: '', createdAt: new Date() }),
+    ({ project, rep }: Editor) =>
+      updateDocument(`blocks/${project.designer.id}_${rep.id}`, {
+        designerId: project.designer.id,
+        repId: rep.id,
+        repName: '',
+        repCompany: '',
+        createdAt: new Date(),
+      }),
   ],
   [
     'You can send at most 3 proposals per project.',
     ({ project, rep }: Editor) =>
-      updateDocument(`proposalQuotas/${project.id}_${rep.id}`, { projectId: project.id, repId: rep.id, count: 3 }),
+      updateDocument(`proposalQuotas/${project.id}_${rep.id}`, {
+        projectId: project.id,
+        repId: rep.id,
+        count: 3,
+      }),
   ],
   [
     'The cost of a proposal has changed. Check the new cost and send again.',

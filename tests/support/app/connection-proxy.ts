@@ -7,6 +7,8 @@ import { LOOPBACK_HOST } from '@/dev/emulators/ports';
 export class ConnectionProxy {
   /** While true, requests reach the emulator but its responses are lost. */
   shouldDropResponses = false;
+  /** A request that contains this text turns `shouldDropResponses` on. */
+  dropTrigger: string | null = null;
 
   private isConnected = true;
   private readonly sockets = new Set<Socket>();
@@ -24,6 +26,7 @@ export class ConnectionProxy {
     this.isConnected = isConnected;
     if (isConnected) return;
     this.shouldDropResponses = false;
+    this.dropTrigger = null;
     for (const socket of this.sockets) socket.destroy();
   }
 
@@ -46,6 +49,9 @@ export class ConnectionProxy {
         emulator.destroy();
       });
     }
+    client.on('data', (chunk) => {
+      if (this.dropTrigger !== null && chunk.includes(this.dropTrigger)) this.shouldDropResponses = true;
+    });
     client.pipe(emulator);
     emulator.on('data', (chunk) => {
       if (!this.shouldDropResponses) client.write(chunk);

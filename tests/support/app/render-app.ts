@@ -114,6 +114,11 @@ export async function renderApp({
       getRunningProcess().proxies[server].shouldDropResponses = true;
     },
 
+    /** As `dropResponses`, starting with the first request that contains `requestText`. */
+    dropResponsesFrom(server: keyof AppProcess['proxies'], requestText: string) {
+      getRunningProcess().proxies[server].dropTrigger = requestText;
+    },
+
     /** Kills the app and starts it again with the same AsyncStorage, files and fakes. */
     async restartApp(options: LaunchOptions = {}) {
       await killApp();
