@@ -12,29 +12,39 @@ import { sendProposal } from '@/functions/src/proposals/send-proposal';
 import { withdrawProposal } from '@/functions/src/proposals/withdraw-proposal';
 import { cancelRecharge, requestRecharge } from '@/functions/src/wallet/recharge-requests';
 import { createAccount, createDesigner, createRep } from '@/tests/support/server/accounts';
+import { buildProjectInput, buildProposalInput } from '@/tests/support/server/marketplace';
 import { createTestServer } from '@/tests/support/server/test-server';
 
-const DESIGNER_CALLABLES = [
-  publishProject,
-  updateProject,
-  closeProject,
-  markProposalsViewed,
-  setProposalLike,
-  acceptProposal,
-  setBlock,
+const PROJECT_INPUT = buildProjectInput('designer');
+const DESIGNER_CASES = [
+  { callable: publishProject, data: PROJECT_INPUT },
+  { callable: updateProject, data: PROJECT_INPUT },
+  { callable: closeProject, data: { projectId: 'project', status: 'completed' } },
+  { callable: markProposalsViewed, data: { proposalIds: ['proposal'] } },
+  { callable: setProposalLike, data: { proposalId: 'proposal', isLiked: true } },
+  {
+    callable: acceptProposal,
+    data: { proposalId: 'proposal', acceptedOption: null, replacedProposalId: null },
+  },
+  { callable: setBlock, data: { repId: 'rep', isBlocked: false } },
 ];
-const REP_CALLABLES = [sendProposal, withdrawProposal, requestRecharge, cancelRecharge];
+const REP_CASES = [
+  { callable: sendProposal, data: buildProposalInput({ projectId: 'project' }) },
+  { callable: withdrawProposal, data: { proposalId: 'proposal' } },
+  { callable: requestRecharge, data: { requestId: 'request', packageId: 'starter' } },
+  { callable: cancelRecharge, data: { entryId: 'entry' } },
+];
 
 const server = createTestServer();
 
 describe.each([
-  ...DESIGNER_CALLABLES.map((callable) => ({
-    callable,
+  ...DESIGNER_CASES.map((testCase) => ({
+    ...testCase,
     createCaller: createDesigner,
     createOther: createRep,
   })),
-  ...REP_CALLABLES.map((callable) => ({ callable, createCaller: createRep, createOther: createDesigner })),
-])('$callable.callableName', ({ callable, createCaller, createOther }) => {
+  ...REP_CASES.map((testCase) => ({ ...testCase, createCaller: createRep, createOther: createDesigner })),
+])('$callable.callableName', ({ callable, data, createCaller, createOther }) => {
   test('refuses a caller who is signed out', async () => {
     await expect(callable(server, { login: null, data: {} })).rejects.toHaveProperty(
       'code',
@@ -45,25 +55,25 @@ describe.each([
   test('refuses a caller without a profile', async () => {
     const { login } = await createAccount(server);
 
-    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'forbidden');
+    await expect(callable(server, { login, data })).rejects.toHaveProperty('code', 'forbidden');
   });
 
   test('refuses the other role', async () => {
     const { login } = await createOther(server);
 
-    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'forbidden');
+    await expect(callable(server, { login, data })).rejects.toHaveProperty('code', 'forbidden');
   });
 
   test('refuses a login from before sessionsValidAfter', async () => {
     const { login } = await createCaller(server, { sessionsValidAfter: Date.now() / 1000 + 600 });
 
-    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'unauthenticated');
+    await expect(callable(server, { login, data })).rejects.toHaveProperty('code', 'unauthenticated');
   });
 
   test('refuses an account that is being deleted', async () => {
     const { login } = await createCaller(server, { deletionRequestedAt: Date.now() });
 
-    await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'unauthenticated');
+    await expect(callable(server, { login, data })).rejects.toHaveProperty('code', 'unauthenticated');
   });
 
   test('refuses malformed input', async () => {

@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import {
@@ -11,7 +12,7 @@ import { CodedError } from '@/domain/errors';
 import { isSessionValid, type User } from '@/domain/user';
 
 import type { ServerContext } from './context';
-import { readDocument } from './reads';
+import { readDocument, readDocuments, type Documents, type References } from './reads';
 
 /** The claims of a verified ID token. */
 export interface Login {
@@ -41,23 +42,30 @@ export type Callable<Name extends CallableName> = ((
   request: CallableRequest,
 ) => Promise<CallableOutput<Name>>) & { callableName: Name };
 
+function assertSignedIn(login: Login | null): asserts login is Login {
+  if (login === null) throw new CodedError('unauthenticated', 'The request has no ID token.');
+}
+
+function assertAccess(login: Login, user: User | null, access: Exclude<Access, 'public'>): void {
+  if (user !== null && !isSessionValid(user, login.authTimeSeconds)) {
+    throw new CodedError('unauthenticated', `The session of user ${login.userId} has ended.`);
+  }
+  if (access === 'signed-in') return;
+  if (user === null) throw new CodedError('forbidden', `User ${login.userId} has no profile.`);
+  if (access !== 'any-role' && user.role !== access) {
+    throw new CodedError('forbidden', `Expected the role ${access}, received ${user.role}.`);
+  }
+}
+
 async function authorizeCaller(
   context: ServerContext,
   login: Login | null,
   access: Access,
 ): Promise<CallerByAccess[Access]> {
   if (access === 'public') return null;
-  if (login === null) throw new CodedError('unauthenticated', 'The request has no ID token.');
-
+  assertSignedIn(login);
   const user = await readDocument(context.collections.users.doc(login.userId));
-  if (user !== null && !isSessionValid(user, login.authTimeSeconds)) {
-    throw new CodedError('unauthenticated', `The session of user ${login.userId} has ended.`);
-  }
-  if (access === 'signed-in') return { ...login, user };
-  if (user === null) throw new CodedError('forbidden', `User ${login.userId} has no profile.`);
-  if (access !== 'any-role' && user.role !== access) {
-    throw new CodedError('forbidden', `Expected the role ${access}, received ${user.role}.`);
-  }
+  assertAccess(login, user, access);
   return { ...login, user };
 }
 
@@ -83,6 +91,46 @@ export function defineCallable<Name extends CallableName, RequiredAccess extends
   ): Promise<CallableOutput<Name>> {
     const caller = await authorizeCaller(context, login, access);
     return handler(context, parseInput(name, data), caller as CallerByAccess[RequiredAccess]);
+  }
+  return Object.assign(handleRequest, { callableName: name });
+}
+
+interface TransactionSteps<Name extends CallableName, Models extends readonly unknown[]> {
+  /** The documents that `execute` needs first. They are read in one round trip with the caller's profile. */
+  getReferences: (context: ServerContext, input: CallableInput<Name>, userId: string) => References<Models>;
+  execute: (
+    context: ServerContext,
+    request: { transaction: Transaction; input: CallableInput<Name>; caller: Caller },
+    documents: Documents<Models>,
+  ) => CallableOutput<Name> | Promise<CallableOutput<Name>>;
+}
+
+/**
+ * As `defineCallable`, for a callable that is one transaction. The profile is checked inside it, which saves
+ * a round trip, and no write can follow the deletion of the caller's account.
+ */
+export function defineTransactionCallable<Name extends CallableName, Models extends readonly unknown[]>(
+  name: Name,
+  role: Role,
+  { getReferences, execute }: TransactionSteps<Name, Models>,
+): Callable<Name> {
+  async function handleRequest(
+    context: ServerContext,
+    { login, data }: CallableRequest,
+  ): Promise<CallableOutput<Name>> {
+    assertSignedIn(login);
+    const input = parseInput(name, data);
+    return context.firestore.runTransaction(async (transaction) => {
+      const references = [
+        context.collections.users.doc(login.userId),
+        ...getReferences(context, input, login.userId),
+      ];
+      const [profile, ...documents] = await readDocuments<unknown[]>(transaction, references);
+      const user = profile as User | null;
+      assertAccess(login, user, role);
+      const caller = { ...login, user } as Caller;
+      return execute(context, { transaction, input, caller }, documents as Documents<Models>);
+    });
   }
   return Object.assign(handleRequest, { callableName: name });
 }

@@ -17,17 +17,20 @@ export async function readDocument<Model>(reference: ReadableReference<Model>): 
   return (await reference.get()).data() ?? null;
 }
 
+export type References<Models extends readonly unknown[]> = readonly [
+  ...{ [Index in keyof Models]: ReadableReference<Models[Index]> },
+];
+export type Documents<Models extends readonly unknown[]> = { [Index in keyof Models]: Models[Index] | null };
+
 /** Reads documents of any collections in one round trip. A missing document gives `null`. */
 export async function readDocuments<Models extends readonly unknown[]>(
   reader: Firestore | Transaction,
-  references: readonly [...{ [Index in keyof Models]: ReadableReference<Models[Index]> }],
-): Promise<{ [Index in keyof Models]: Models[Index] | null }> {
+  references: References<Models>,
+): Promise<Documents<Models>> {
   const untypedReferences = references as readonly unknown[] as DocumentReference[];
   // `getAll` throws on an empty list. It applies each reference's own converter, which its type omits.
   const snapshots = references.length === 0 ? [] : await reader.getAll(...untypedReferences);
-  return snapshots.map((snapshot) => snapshot.data() ?? null) as {
-    [Index in keyof Models]: Models[Index] | null;
-  };
+  return snapshots.map((snapshot) => snapshot.data() ?? null) as Documents<Models>;
 }
 
 export async function readQuery<Model, Stored extends DocumentData>(

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { CATEGORIES } from '@/domain/catalog';
 import { normalizeConsoleValue, optionalTimestampSchema } from '@/domain/field-schemas';
 import { inboxEntrySchema } from '@/domain/notification';
 import { PROJECT_STATUSES, projectSchema, projectStatsSchema } from '@/domain/project';
@@ -36,6 +37,8 @@ export type StoredProject = z.output<typeof storedProjectSchema>;
 export const storedProjectStatsSchema = projectStatsSchema.extend({
   /** The region and categories whose reps have all been notified. */
   routedAudience: z.string().nullable().default(null),
+  /** Written with each acceptance, and unlike `acceptedCategories` it includes hidden proposals. */
+  acceptedProposalIds: z.partialRecord(z.enum(CATEGORIES), z.string()).default({}),
 });
 
 export const storedProposalSchema = proposalSchema.extend({

@@ -1,19 +1,18 @@
 import { chunk, uniq } from 'es-toolkit';
-import { Timestamp } from 'firebase-admin/firestore';
+import { Filter, Timestamp } from 'firebase-admin/firestore';
 
 import { getBlockId } from '@/domain/block';
 import { DAY_MS, getSeoulDate, type CalendarDate } from '@/domain/calendar-date';
 
 import type { ServerContext } from '../core/context';
 import { sharesCategory } from '../core/project-visibility';
-import { readPages, readQuery } from '../core/reads';
+import { readQuery } from '../core/reads';
 import type { StoredProject } from '../core/stored-schemas';
 import { notifyUsers, type Notice } from '../notifications/notify-users';
-import { getRecipientCollection, type Recipient } from '../notifications/recipients';
+import { readRepPages, type Recipient } from '../notifications/recipients';
 import { notifyOverdueProjects, notifyUnopenedProposals } from './progress-notices';
 
 const MAX_IN_FILTER_VALUES = 30;
-const REP_PAGE_SIZE = 1000;
 
 async function readNewProjects(context: ServerContext, cutoffMs: number): Promise<StoredProject[]> {
   const query = context.collections.projects
@@ -48,12 +47,8 @@ async function notifyDigestReps(context: ServerContext, date: CalendarDate, cuto
   const projects = await readNewProjects(context, cutoffMs);
   if (projects.length === 0) return;
   const blockIds = await readBlockIds(context, projects);
-  const query = getRecipientCollection(context)
-    .where('role', '==', 'rep')
-    .where('isDigestEnabled', '==', true);
 
-  for await (const page of readPages(query, REP_PAGE_SIZE)) {
-    const reps = page.map((snapshot) => snapshot.data());
+  for await (const reps of readRepPages(context, Filter.where('isDigestEnabled', '==', true))) {
     const notices = reps.flatMap((rep): Notice[] => {
       const count = projects.filter((project) => isDigestProject(project, rep, blockIds)).length;
       return count === 0

@@ -1,4 +1,4 @@
-import { chunk, keyBy } from 'es-toolkit';
+import { chunk, compact, keyBy } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { HOUR_MS } from '@/domain/calendar-date';
@@ -9,7 +9,7 @@ import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/reads';
 import type { StoredInboxEntry } from '../core/stored-schemas';
 import { isActiveRecipient, readRecipients, type Recipient } from './recipients';
-import { sendPushes, type Delivery } from './send-pushes';
+import { recordPushes, sendPushes, type Delivery } from './send-pushes';
 
 const BATCH_SIZE = 250;
 /** A trigger is retried after 10 s at the earliest. A younger pending push belongs to a concurrent run. */
@@ -96,14 +96,12 @@ export async function notifyUsers(
     return isActiveRecipient(recipient) ? [buildDelivery(notice, recipient, context.clock.now())] : [];
   });
 
-  const batchResults = await Promise.all(
-    chunk(deliveries, BATCH_SIZE).map(async (batchDeliveries) => {
-      const dueDeliveries = await storeEntries(context, batchDeliveries);
-      return sendPushes(
-        context,
-        dueDeliveries.filter(({ entry }) => entry.isPushPending),
-      );
-    }),
+  const receipts = await Promise.all(
+    chunk(deliveries, BATCH_SIZE).map(async (batch) =>
+      sendPushes(context, await storeEntries(context, batch)),
+    ),
   );
-  return { hasPushFailed: batchResults.includes(false) };
+  // Only now, so that these writes delay no push.
+  await Promise.all(compact(receipts).map((receipt) => recordPushes(context, receipt)));
+  return { hasPushFailed: receipts.includes(null) };
 }

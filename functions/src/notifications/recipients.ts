@@ -1,11 +1,14 @@
 import { uniq } from 'es-toolkit';
+import type { Filter } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { userSchema } from '@/domain/user';
 
 import { getTypedCollection, type TypedCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
-import { readDocuments } from '../core/reads';
+import { readDocuments, readPages } from '../core/reads';
+
+const REP_PAGE_SIZE = 5000;
 
 const { shape } = userSchema;
 
@@ -38,4 +41,16 @@ export async function readRecipients(
   const collection = getRecipientCollection(context);
   const references = uniq(userIds).map((userId) => collection.doc(userId));
   return (await readDocuments(context.firestore, references)).filter(isActiveRecipient);
+}
+
+/** Yields the reps that match `filter`, a page at a time and with only the fields of a `Recipient`. */
+export async function* readRepPages(context: ServerContext, filter: Filter): AsyncGenerator<Recipient[]> {
+  const query = getRecipientCollection(context)
+    .where('role', '==', 'rep')
+    .where(filter)
+    .select(...recipientSchema.omit({ id: true }).keyof().options);
+  // `select` keeps the converter, although its type says otherwise.
+  for await (const page of readPages(query, REP_PAGE_SIZE)) {
+    yield page.map((snapshot) => snapshot.data() as Recipient);
+  }
 }

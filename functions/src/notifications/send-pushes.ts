@@ -17,21 +17,52 @@ export interface Delivery {
   recipient: Recipient;
 }
 
+interface PushReceipt {
+  notificationIds: string[];
+  deadTokens: string[];
+}
+
 const getI18n = memoize(createI18n);
 
-function buildPushMessages({ entry, recipient }: Delivery): PushMessage[] {
-  if (recipient.pushToken === null || recipient.pushPlatform === null) return [];
-  const isPriority = entry.event === 'project_published';
-  return [
+function buildPushMessages(deliveries: readonly Delivery[]): PushMessage[] {
+  // Thousands of reps get the same text.
+  const formatText = memoize(
+    ({ entry, recipient }: Delivery) => formatNotificationText(getI18n(recipient.language).t, entry),
     {
-      ...formatNotificationText(getI18n(recipient.language).t, entry),
-      token: recipient.pushToken,
-      platform: recipient.pushPlatform,
-      data: { notificationId: entry.id, userId: entry.userId, event: entry.event, refId: entry.refId },
-      priority: isPriority ? 'high' : 'normal',
-      channel: isPriority ? 'priority' : 'default',
+      getCacheKey: ({ entry, recipient }) =>
+        JSON.stringify([recipient.language, entry.event, entry.textParameters]),
     },
-  ];
+  );
+  return deliveries.flatMap(({ entry, recipient }): PushMessage[] => {
+    if (!entry.isPushPending || recipient.pushToken === null || recipient.pushPlatform === null) return [];
+    const isPriority = entry.event === 'project_published';
+    return [
+      {
+        ...formatText({ entry, recipient }),
+        token: recipient.pushToken,
+        platform: recipient.pushPlatform,
+        data: { notificationId: entry.id, userId: entry.userId, event: entry.event, refId: entry.refId },
+        priority: isPriority ? 'high' : 'normal',
+        channel: isPriority ? 'priority' : 'default',
+      },
+    ];
+  });
+}
+
+/** Sends the pending pushes as one batch. A failure is logged and gives `null`, and the entries stay pending. */
+export async function sendPushes(
+  context: ServerContext,
+  deliveries: readonly Delivery[],
+): Promise<PushReceipt | null> {
+  const messages = buildPushMessages(deliveries);
+  if (messages.length === 0) return { notificationIds: [], deadTokens: [] };
+  try {
+    const { deadTokens } = await context.bindings.pushSender.sendBatch(messages);
+    return { notificationIds: messages.map(({ data }) => data.notificationId), deadTokens };
+  } catch (error) {
+    logFailure('sendPushes', error, { messageCount: messages.length });
+    return null;
+  }
 }
 
 /** The query runs in the transaction, so a token that the user has replaced meanwhile is left alone. */
@@ -43,29 +74,13 @@ async function removeDeadToken(context: ServerContext, token: string): Promise<v
   });
 }
 
-async function markPushed(context: ServerContext, messages: readonly PushMessage[]): Promise<void> {
+export async function recordPushes(context: ServerContext, receipt: PushReceipt): Promise<void> {
+  if (receipt.notificationIds.length === 0) return;
   const batch = context.firestore.batch();
   const pushedAt = Timestamp.fromMillis(context.clock.now());
-  for (const { data } of messages) {
-    batch.update(context.collections.notifications.doc(data.notificationId), {
-      pushedAt,
-      isPushPending: false,
-    });
+  for (const notificationId of receipt.notificationIds) {
+    batch.update(context.collections.notifications.doc(notificationId), { pushedAt, isPushPending: false });
   }
   await batch.commit();
-}
-
-/** Sends one batch. After a failure it resolves to `false`: the inbox entries exist, and stay pending. */
-export async function sendPushes(context: ServerContext, deliveries: readonly Delivery[]): Promise<boolean> {
-  const messages = deliveries.flatMap(buildPushMessages);
-  if (messages.length === 0) return true;
-  try {
-    const { deadTokens } = await context.bindings.pushSender.sendBatch(messages);
-    await markPushed(context, messages);
-    await Promise.all(deadTokens.map((token) => removeDeadToken(context, token)));
-    return true;
-  } catch (error) {
-    logFailure('sendPushes', error, { messageCount: messages.length });
-    return false;
-  }
+  await Promise.all(receipt.deadTokens.map((token) => removeDeadToken(context, token)));
 }

@@ -1,6 +1,6 @@
 import { CodedError } from '@/domain/errors';
 
-import { defineCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy } from '../core/ownership';
 import { readDocuments } from '../core/reads';
@@ -8,9 +8,9 @@ import { handleProjectChange } from './handle-project-change';
 import { writeClosure } from './project-status';
 
 /** `handleProjectChange` then pays the refunds and tells the reps. */
-export const closeProject = defineCallable('closeProject', 'designer', (context, input, caller) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const [project] = await readDocuments(transaction, [context.collections.projects.doc(input.projectId)]);
+export const closeProject = defineTransactionCallable('closeProject', 'designer', {
+  getReferences: ({ collections }, { projectId }) => [collections.projects.doc(projectId)],
+  execute(context, { transaction, input, caller }, [project]) {
     assertOwnedBy(project, 'designerId', caller.userId);
     if (project.status === 'draft')
       throw new CodedError('not-found', `Project ${project.id} is not published.`);
@@ -20,8 +20,8 @@ export const closeProject = defineCallable('closeProject', 'designer', (context,
 
     writeClosure(context, transaction, project, input.status);
     return null;
-  }),
-);
+  },
+});
 
 /**
  * Cancels the project if it is open, and resolves when every effect of its closure is complete, refunds

@@ -49,6 +49,7 @@ export const publishProject = defineCallable('publishProject', 'designer', async
       id: projectId,
       designerId,
       routedAudience: null,
+      acceptedProposalIds: {},
     });
     writeRevision(context, transaction, revision, storedMedia, { publishedAt: now, editedAt: null });
     return storedMedia;

@@ -1,11 +1,11 @@
+import { Filter } from 'firebase-admin/firestore';
+
 import type { ServerContext } from '../core/context';
 import { sharesCategory } from '../core/project-visibility';
-import { countDocuments, readDocument, readPages } from '../core/reads';
+import { countDocuments, readDocument } from '../core/reads';
 import type { StoredProject } from '../core/stored-schemas';
 import { notifyUsers, type Notice } from '../notifications/notify-users';
-import { getRecipientCollection, readRecipients } from '../notifications/recipients';
-
-const REP_PAGE_SIZE = 1000;
+import { readRecipients, readRepPages } from '../notifications/recipients';
 
 /** A query takes one array filter. It filters by region, which leaves fewer reps than category does. */
 async function notifyRegionalReps(
@@ -13,15 +13,10 @@ async function notifyRegionalReps(
   project: StoredProject,
   blockedRepIds: readonly string[],
 ): Promise<{ hasPushFailed: boolean }> {
-  const query = getRecipientCollection(context)
-    .where('role', '==', 'rep')
-    .where('regions', 'array-contains', project.region);
-
+  const regionFilter = Filter.where('regions', 'array-contains', project.region);
   let hasPushFailed = false;
-  for await (const page of readPages(query, REP_PAGE_SIZE)) {
-    const reps = page
-      .map((snapshot) => snapshot.data())
-      .filter((rep) => sharesCategory(rep, project) && !blockedRepIds.includes(rep.id));
+  for await (const page of readRepPages(context, regionFilter)) {
+    const reps = page.filter((rep) => sharesCategory(rep, project) && !blockedRepIds.includes(rep.id));
     const notices = reps.map((rep): Notice => ({
       userId: rep.id,
       event: 'project_published',

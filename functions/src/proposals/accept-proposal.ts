@@ -1,19 +1,43 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { CodedError } from '@/domain/errors';
 
-import { defineCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/callable';
+import type { ServerContext } from '../core/context';
 import { assertOwnedBy } from '../core/ownership';
-import { readDocuments, readQuery } from '../core/reads';
-import { queryProjectProposals } from './proposal-queries';
+import { readDocuments } from '../core/reads';
 import { assertProposalLive } from './review-proposal';
 
+/** Returns a proposal to liked or viewed. The designer must have confirmed it, unless a block hides it. */
+async function revokeAcceptance(
+  context: ServerContext,
+  transaction: Transaction,
+  proposalId: string,
+  confirmedProposalId: string | null,
+): Promise<void> {
+  const reference = context.collections.proposals.doc(proposalId);
+  const [proposal] = await readDocuments(transaction, [reference]);
+  if (proposal === null) return;
+  if (!proposal.hiddenByBlock && proposalId !== confirmedProposalId) {
+    throw new CodedError(
+      'replacement-required',
+      `Proposal ${proposalId} is accepted for ${proposal.category}.`,
+    );
+  }
+  transaction.update(reference, {
+    status: proposal.likedAt === null ? 'viewed' : 'liked',
+    acceptedOption: null,
+    acceptedAt: null,
+    replacedAt: Timestamp.fromMillis(context.clock.now()),
+  });
+}
+
 /** Accepts a proposal in place of its category's accepted one. Accepting it again changes only its option. */
-export const acceptProposal = defineCallable('acceptProposal', 'designer', (context, input, caller) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const { proposals } = context.collections;
+export const acceptProposal = defineTransactionCallable('acceptProposal', 'designer', {
+  getReferences: ({ collections }, { proposalId }) => [collections.proposals.doc(proposalId)],
+  async execute(context, { transaction, input, caller }, [proposal]) {
+    const { proposals, projects, projectStats } = context.collections;
     const { proposalId, acceptedOption, replacedProposalId } = input;
-    const [proposal] = await readDocuments(transaction, [proposals.doc(proposalId)]);
     assertOwnedBy(proposal, 'designerId', caller.userId);
     assertProposalLive(proposal);
     if (acceptedOption !== null && !proposal.options.includes(acceptedOption)) {
@@ -24,33 +48,25 @@ export const acceptProposal = defineCallable('acceptProposal', 'designer', (cont
       return null;
     }
 
-    const { projectId, designerId, category } = proposal;
-    const acceptedQuery = queryProjectProposals(context, { id: projectId, designerId })
-      .where('category', '==', category)
-      .where('status', '==', 'accepted');
-    const [[project], replacedProposals] = await Promise.all([
-      readDocuments(transaction, [context.collections.projects.doc(projectId)]),
-      readQuery(acceptedQuery, transaction),
+    const { projectId, category } = proposal;
+    const [project, stats] = await readDocuments(transaction, [
+      projects.doc(projectId),
+      projectStats.doc(projectId),
     ]);
-    if (project === null || project.status === 'cancelled') {
+    if (project === null || stats === null || project.status === 'cancelled') {
       throw new CodedError('closed', `Project ${projectId} is cancelled.`);
     }
     if (!project.categories.includes(category)) {
       throw new CodedError('category-unavailable', `Project ${projectId} has no category ${category}.`);
     }
+    const previousId = stats.acceptedProposalIds[category];
+    if (previousId !== undefined)
+      await revokeAcceptance(context, transaction, previousId, replacedProposalId);
 
     const now = context.clock.now();
-    for (const replaced of replacedProposals) {
-      if (!replaced.hiddenByBlock && replaced.id !== replacedProposalId) {
-        throw new CodedError('replacement-required', `Proposal ${replaced.id} is accepted for ${category}.`);
-      }
-      transaction.update(proposals.doc(replaced.id), {
-        status: replaced.likedAt === null ? 'viewed' : 'liked',
-        acceptedOption: null,
-        acceptedAt: null,
-        replacedAt: Timestamp.fromMillis(now),
-      });
-    }
+    transaction.update(projectStats.doc(projectId), {
+      acceptedProposalIds: { ...stats.acceptedProposalIds, [category]: proposalId },
+    });
     transaction.update(proposals.doc(proposalId), {
       status: 'accepted',
       acceptedOption,
@@ -59,5 +75,5 @@ export const acceptProposal = defineCallable('acceptProposal', 'designer', (cont
       viewedAt: Timestamp.fromMillis(proposal.viewedAt ?? now),
     });
     return null;
-  }),
-);
+  },
+});

@@ -4,9 +4,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { CodedError } from '@/domain/errors';
 import { isLiveProposal, type Proposal } from '@/domain/proposal';
 
-import { defineCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/callable';
 import { assertOwnedBy } from '../core/ownership';
-import { readDocuments } from '../core/reads';
 
 export function assertProposalLive(proposal: Proposal): void {
   if (!isLiveProposal(proposal)) {
@@ -15,41 +14,36 @@ export function assertProposalLive(proposal: Proposal): void {
 }
 
 /** A proposal that is past `sent`, or hidden, is skipped, so that one of a comparison cannot fail the rest. */
-export const markProposalsViewed = defineCallable(
-  'markProposalsViewed',
-  'designer',
-  (context, input, caller) =>
-    context.firestore.runTransaction(async (transaction) => {
-      const { proposals } = context.collections;
-      const references = uniq(input.proposalIds).map((proposalId) => proposals.doc(proposalId));
-      const viewedAt = Timestamp.fromMillis(context.clock.now());
-
-      for (const proposal of await readDocuments(transaction, references)) {
-        assertOwnedBy(proposal, 'designerId', caller.userId);
-        if (proposal.status === 'sent' && isLiveProposal(proposal)) {
-          transaction.update(proposals.doc(proposal.id), { status: 'viewed', viewedAt });
-        }
+export const markProposalsViewed = defineTransactionCallable('markProposalsViewed', 'designer', {
+  getReferences: ({ collections }, { proposalIds }) =>
+    uniq(proposalIds).map((id) => collections.proposals.doc(id)),
+  execute({ collections, clock }, { transaction, caller }, proposals) {
+    const viewedAt = Timestamp.fromMillis(clock.now());
+    for (const proposal of proposals) {
+      assertOwnedBy(proposal, 'designerId', caller.userId);
+      if (proposal.status === 'sent' && isLiveProposal(proposal)) {
+        transaction.update(collections.proposals.doc(proposal.id), { status: 'viewed', viewedAt });
       }
-      return null;
-    }),
-);
+    }
+    return null;
+  },
+});
 
 /** An accepted proposal keeps its status, and only `likedAt` changes. */
-export const setProposalLike = defineCallable('setProposalLike', 'designer', (context, input, caller) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const reference = context.collections.proposals.doc(input.proposalId);
-    const [proposal] = await readDocuments(transaction, [reference]);
+export const setProposalLike = defineTransactionCallable('setProposalLike', 'designer', {
+  getReferences: ({ collections }, { proposalId }) => [collections.proposals.doc(proposalId)],
+  execute({ collections, clock }, { transaction, input, caller }, [proposal]) {
     assertOwnedBy(proposal, 'designerId', caller.userId);
     assertProposalLive(proposal);
     if (input.isLiked === (proposal.likedAt !== null)) return null;
 
-    const now = context.clock.now();
+    const now = clock.now();
     const reviewedStatus = input.isLiked ? 'liked' : 'viewed';
-    transaction.update(reference, {
+    transaction.update(collections.proposals.doc(proposal.id), {
       status: proposal.status === 'accepted' ? 'accepted' : reviewedStatus,
       viewedAt: Timestamp.fromMillis(proposal.viewedAt ?? now),
       likedAt: input.isLiked ? Timestamp.fromMillis(now) : null,
     });
     return null;
-  }),
-);
+  },
+});

@@ -10,7 +10,7 @@ import { getRequirement, type Project } from '@/domain/project';
 import { proposalContentSchema, type Proposal, type ProposalContent } from '@/domain/proposal';
 import { getProposalPrefix } from '@/domain/storage-paths';
 
-import { assertAccountActive, defineCallable, type Caller } from '../core/callable';
+import { defineTransactionCallable, type Caller } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy, assertPathsUnderPrefix } from '../core/ownership';
 import { sharesCategory } from '../core/project-visibility';
@@ -83,24 +83,24 @@ function buildProposal(input: SendInput, project: Project, caller: Caller, now: 
   };
 }
 
-/** One transaction that reads only by id and never writes the project, so that many reps can send at once. */
-export const sendProposal = defineCallable('sendProposal', 'rep', (context, input, caller) => {
-  const { users, projects, proposals, proposalQuotas, wallets } = context.collections;
-  const { proposalId, projectId, expectedCost, content } = input;
-  const repId = caller.userId;
-  const quotaReference = proposalQuotas.doc(`${projectId}_${repId}`);
-  assertPathsUnderPrefix(content.imagePaths, getProposalPrefix(repId, proposalId));
+function getQuotaId(projectId: string, repId: string): string {
+  return `${projectId}_${repId}`;
+}
 
-  return context.firestore.runTransaction(async (transaction) => {
-    const [rep, sentProposal, project, quota, wallet, settings] = await readDocuments(transaction, [
-      users.doc(repId),
-      proposals.doc(proposalId),
-      projects.doc(projectId),
-      quotaReference,
-      wallets.doc(repId),
-      getSettingsReference(context),
-    ]);
-    assertAccountActive(rep);
+/** Reads only by id and never writes the project, so that many reps can send at once. */
+export const sendProposal = defineTransactionCallable('sendProposal', 'rep', {
+  getReferences: (context, { proposalId, projectId }, repId) => [
+    context.collections.proposals.doc(proposalId),
+    context.collections.projects.doc(projectId),
+    context.collections.proposalQuotas.doc(getQuotaId(projectId, repId)),
+    context.collections.wallets.doc(repId),
+    getSettingsReference(context),
+  ],
+  async execute(context, { transaction, input, caller }, [sentProposal, project, quota, wallet, settings]) {
+    const { proposals, proposalQuotas } = context.collections;
+    const { proposalId, projectId, expectedCost, content } = input;
+    const repId = caller.userId;
+    assertPathsUnderPrefix(content.imagePaths, getProposalPrefix(repId, proposalId));
     if (sentProposal !== null) {
       assertIsRetry(sentProposal, input, repId);
       return { balance: wallet?.balance ?? 0 };
@@ -142,7 +142,11 @@ export const sendProposal = defineCallable('sendProposal', 'rep', (context, inpu
     });
     const balance = postLedgerEntry(context, transaction, wallet, spend);
     transaction.create(proposals.doc(proposalId), buildProposal(input, project, caller, now));
-    transaction.set(quotaReference, { projectId, repId, count: sentCount + 1 });
+    transaction.set(proposalQuotas.doc(getQuotaId(projectId, repId)), {
+      projectId,
+      repId,
+      count: sentCount + 1,
+    });
     return { balance };
-  });
+  },
 });

@@ -5,10 +5,10 @@ import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { CodedError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 
-import { assertAccountActive, defineCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy } from '../core/ownership';
-import { readDocuments, readQuery } from '../core/reads';
+import { readQuery } from '../core/reads';
 import { DEFAULT_SETTINGS, getSettingsReference } from '../core/settings';
 import type { StoredLedgerEntry } from '../core/stored-schemas';
 import { buildLedgerEntry } from './post-ledger-entry';
@@ -36,16 +36,19 @@ function writeCancellation(context: ServerContext, transaction: Transaction, ent
   });
 }
 
+function getRechargeId(requestId: string): string {
+  return `recharge_${requestId}`;
+}
+
 /** Creates a pending entry. `settleRecharge` then e-mails the operator. */
-export const requestRecharge = defineCallable('requestRecharge', 'rep', (context, input, { userId }) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const { users, ledger } = context.collections;
-    const entryId = `recharge_${input.requestId}`;
-    const [[rep, existingEntry, settings], pendingRecharges] = await Promise.all([
-      readDocuments(transaction, [users.doc(userId), ledger.doc(entryId), getSettingsReference(context)]),
-      readPendingRecharges(context, transaction, userId),
-    ]);
-    assertAccountActive(rep);
+export const requestRecharge = defineTransactionCallable('requestRecharge', 'rep', {
+  getReferences: (context, { requestId }) => [
+    context.collections.ledger.doc(getRechargeId(requestId)),
+    getSettingsReference(context),
+  ],
+  async execute(context, { transaction, input, caller }, [existingEntry, settings]) {
+    const { userId } = caller;
+    const entryId = getRechargeId(input.requestId);
     if (existingEntry !== null) {
       assertOwnedBy(existingEntry, 'repId', userId);
       if (existingEntry.packageId === input.packageId) return { entryId };
@@ -57,6 +60,7 @@ export const requestRecharge = defineCallable('requestRecharge', 'rep', (context
     if (rechargePackage === undefined) {
       throw new CodedError('package-changed', `The package ${input.packageId} is not on sale.`);
     }
+    const pendingRecharges = await readPendingRecharges(context, transaction, userId);
     if (pendingRecharges.length >= LIMITS.pendingRechargeCount) {
       throw new CodedError(
         'recharge-limit',
@@ -72,26 +76,26 @@ export const requestRecharge = defineCallable('requestRecharge', 'rep', (context
       createdAt: context.clock.now(),
       packageId: rechargePackage.id,
       priceKrw: rechargePackage.priceKrw,
-      repCompany: rep.company,
+      repCompany: caller.user.company,
       transferCode: createTransferCode(),
     });
-    transaction.create(ledger.doc(entryId), entry);
+    transaction.create(context.collections.ledger.doc(entryId), entry);
     return { entryId };
-  }),
-);
+  },
+});
 
-export const cancelRecharge = defineCallable('cancelRecharge', 'rep', (context, { entryId }, { userId }) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const [entry] = await readDocuments(transaction, [context.collections.ledger.doc(entryId)]);
-    assertOwnedBy(entry, 'repId', userId);
+export const cancelRecharge = defineTransactionCallable('cancelRecharge', 'rep', {
+  getReferences: ({ collections }, { entryId }) => [collections.ledger.doc(entryId)],
+  execute(context, { transaction, caller }, [entry]) {
+    assertOwnedBy(entry, 'repId', caller.userId);
     if (entry.status === 'rejected' && entry.cancelledAt !== null) return null;
     if (entry.status !== 'pending' || entry.settledAt !== null) {
-      throw new CodedError('recharge-settled', `Entry ${entryId} is no longer pending.`);
+      throw new CodedError('recharge-settled', `Entry ${entry.id} is no longer pending.`);
     }
-    writeCancellation(context, transaction, entryId);
+    writeCancellation(context, transaction, entry.id);
     return null;
-  }),
-);
+  },
+});
 
 /** Cancels each pending recharge of a rep whose account is being purged. */
 export async function rejectPendingRecharges(context: ServerContext, repId: string): Promise<void> {
