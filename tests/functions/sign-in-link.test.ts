@@ -38,9 +38,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-function createEmail() {
-  return `${createId('new')}@example.com`;
-}
+const createEmail = () => `${createId('new')}@example.com`;
 
 function requestLink(email: string, language: Language = 'en') {
   return requestSignInLink(server, { login: null, data: { email, language } });

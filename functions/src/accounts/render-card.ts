@@ -2,7 +2,10 @@ import { escape } from 'es-toolkit';
 
 import type { Language } from '@/domain/catalog';
 
+/** functions/ cannot import theme/, so this repeats the light palette. */
 const COLORS = {
+  heroStart: '#0C2F28',
+  heroEnd: '#2A7A63',
   background: '#F7F5F0',
   surface: '#FFFFFF',
   border: '#E5E0D6',
@@ -46,7 +49,7 @@ export function renderCard({ language, appName, heading, body, action, footnote,
 <body style="margin:0;background:${COLORS.background}">
 <div style="max-width:420px;margin:0 auto;padding:48px 20px;color:${COLORS.text};font:15px/22px -apple-system,'Apple SD Gothic Neo',Roboto,'Malgun Gothic',sans-serif;word-break:keep-all;text-align:center">
 <div style="overflow:hidden;border:1px solid ${COLORS.border};border-radius:24px;background:${COLORS.surface};text-align:left">
-<div style="padding:56px 24px 24px;background:${COLORS.primary};background-image:linear-gradient(135deg,#0C2F28,${COLORS.primary} 55%,#2A7A63);color:${COLORS.cream};font-size:30px;font-weight:800;line-height:36px">
+<div style="padding:56px 24px 24px;background:${COLORS.primary};background-image:linear-gradient(135deg,${COLORS.heroStart},${COLORS.primary} 55%,${COLORS.heroEnd});color:${COLORS.cream};font-size:30px;font-weight:800;line-height:36px">
 <svg width="54" height="54" viewBox="-30 -30 60 60" fill="none" stroke="${COLORS.cream}" stroke-width="5.4" stroke-linecap="round" aria-hidden="true" style="display:block;margin-bottom:8px"><path d="M-27-14.5c9-7 17-6 27-1.5s18 5.5 27-1.5M-27 1.5c9-7 17-6 27-1.5s18 5.5 27-1.5M-27 17.5c9-7 17-6 27-1.5s18 5.5 27-1.5"/></svg>
 ${escape(appName)}
 </div>
