@@ -6,15 +6,17 @@ import { endLogin } from '@/repositories/auth';
 import { deleteAccount } from '@/repositories/users';
 
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useDiscardLocalWork } from './useDiscardLocalWork';
 
 export function useDeleteAccount(): AsyncAction<[]> {
   const { t } = useTranslation();
   const { firebase } = useBindings();
   const showToast = useToast();
+  const discardLocalWork = useDiscardLocalWork();
 
   return useAsyncAction(async () => {
     await deleteAccount(firebase);
-    await endLogin(firebase);
+    await Promise.all([endLogin(firebase), discardLocalWork()]);
     showToast({ message: t('settings.deletion.done') });
   });
 }

@@ -1,16 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
 import { useBindings } from '@/contexts/BindingsContext';
+import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
 import { endLogin } from '@/repositories/auth';
 import { registerPushToken } from '@/repositories/users';
 
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useUnsyncedWork } from './useUnsyncedWork';
 
 /** Signs out after clearing the push token, so the phone's next user gets none of this account's pushes. */
 export function useSignOut(): AsyncAction<[]> {
+  const { t } = useTranslation();
   const { firebase } = useBindings();
   const session = useSession();
+  const confirm = useConfirm();
+  const unsyncedDraftCount = useUnsyncedWork();
+
+  function confirmSignOut(): Promise<boolean> {
+    return confirm({
+      title: t('settings.unsynced.title'),
+      message: t('settings.unsynced.message'),
+      confirmLabel: t('settings.signOut'),
+      icon: 'cloud-offline-outline',
+    });
+  }
 
   return useAsyncAction(async () => {
+    if (unsyncedDraftCount > 0 && !(await confirmSignOut())) return;
     if (session.phase === 'ready' && session.user.pushToken !== null) await registerPushToken(firebase, null);
     await endLogin(firebase);
   });

@@ -1,0 +1,154 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { getRecordedPushes } from '@/dev/functions/recorded-pushes';
+import type { InboxEntry } from '@/domain/notification';
+import { renderApp } from '@/tests/support/app/render-app';
+import { createTestDevice } from '@/tests/support/app/test-device';
+import { pressControl, pressText } from '@/tests/support/app/user-actions';
+import { createDesigner, createRep } from '@/tests/support/server/accounts';
+import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
+import { getInboxEntries, getUser } from '@/tests/support/server/queries';
+import { getEmulatorServer } from '@/tests/support/server/test-server';
+
+const server = getEmulatorServer();
+
+async function saveEntries(userId: string, entryCount: number, overrides: Partial<InboxEntry> = {}) {
+  const batch = server.firestore.batch();
+  for (const index of range(entryCount)) {
+    const id = `entry-${index}`;
+    batch.create(server.collections.notifications.doc(id), {
+      id,
+      userId,
+      type: 'recharge',
+      event: 'recharge_confirmed',
+      refId: id,
+      textParameters: { count: index + 2 },
+      read: false,
+      createdAt: Date.now() - index * 1000,
+      pushedAt: null,
+      ...overrides,
+    });
+  }
+  await batch.commit();
+}
+
+function buildProposalPush(userId: string, proposalId: string) {
+  return {
+    title: 'New proposal',
+    body: '',
+    data: { notificationId: 'entry-0', userId, event: 'proposal_received', refId: proposalId },
+  } as const;
+}
+
+async function waitForPushToken(userId: string, expectedToken: string | null) {
+  await waitFor(async () => expect((await getUser(server, userId))?.pushToken).toBe(expectedToken));
+}
+
+test('acceptance check 10: with the "new proposal" push off, a proposal reaches the inbox and sends no push', async () => {
+  const project = await createOpenProject(server, { title: 'Seongsu café' });
+  const { designer } = project;
+  const app = await renderApp({ account: designer, initialUrl: '/designer/settings' });
+  await waitForPushToken(designer.id, app.pushService.registration.token);
+  await fireEvent(await screen.findByRole('switch', { name: 'New proposals' }), 'valueChange', false);
+  await waitFor(async () =>
+    expect((await getUser(server, designer.id))?.notifPrefs.new_proposal).toBe(false),
+  );
+
+  await createProposal(server, { project, productName: 'Celadon brick' });
+  await pressControl(/^Notifications/);
+
+  expect(await screen.findByText(/proposed Celadon brick for Seongsu café/)).toBeOnTheScreen();
+  const pushes = await getRecordedPushes(server.firestore, designer.id);
+  expect(pushes.map(({ data }) => data.event)).not.toContain('proposal_received');
+});
+
+test('with the "new proposal" push on, a proposal is pushed to the phone that signed in', async () => {
+  const project = await createOpenProject(server);
+  const app = await renderApp({ account: project.designer });
+  const { token } = app.pushService.registration;
+  await waitForPushToken(project.designer.id, token);
+
+  await createProposal(server, { project });
+
+  await waitFor(async () => {
+    expect(await getRecordedPushes(server.firestore, project.designer.id)).toContainEqual(
+      expect.objectContaining({ token, title: 'New proposal' }),
+    );
+  });
+});
+
+test('an inbox entry opens its proposal', async () => {
+  const { designer } = await createProposal(server, { spec: '75 × 300 mm' });
+  await renderApp({ account: designer, initialUrl: '/notifications' });
+
+  await pressText('New proposal');
+
+  expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
+});
+
+test('a recharge entry opens the wallet and becomes read', async () => {
+  const rep = await createRep(server);
+  await saveEntries(rep.id, 1);
+  await renderApp({ account: rep });
+  await pressControl('Notifications, some unread');
+
+  await pressText('Recharge confirmed');
+
+  expect(await screen.findByText('Points wallet')).toBeOnTheScreen();
+  await waitFor(async () => expect(await getInboxEntries(server, rep.id)).toMatchObject([{ read: true }]));
+});
+
+test('an entry whose proposal is gone says so', async () => {
+  const designer = await createDesigner(server);
+  await saveEntries(designer.id, 1, { type: 'new_proposal', event: 'proposal_received' });
+  await renderApp({ account: designer, initialUrl: '/notifications' });
+
+  await pressText('New proposal');
+
+  expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
+});
+
+test('a push opens its proposal from a cold start, above Home', async () => {
+  const { designer, id } = await createProposal(server, { spec: '75 × 300 mm' });
+  const app = await renderApp({ account: designer, launchPush: buildProposalPush(designer.id, id) });
+  await screen.findByText('75 × 300 mm');
+
+  await app.goBack();
+
+  expect(await screen.findByText('My projects')).toBeOnTheScreen();
+});
+
+test('a push that arrives in the foreground offers to open its proposal', async () => {
+  const { designer, id } = await createProposal(server, { spec: '75 × 300 mm' });
+  const app = await renderApp({ account: designer });
+  await screen.findByText('My projects');
+
+  await app.receivePush(buildProposalPush(designer.id, id));
+  await pressText('View');
+
+  expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
+});
+
+test('Mark all read also covers entries beyond the loaded page', async () => {
+  const rep = await createRep(server);
+  await saveEntries(rep.id, 450);
+  await renderApp({ account: rep, initialUrl: '/notifications' });
+
+  await pressControl('Mark all read');
+
+  await waitFor(async () =>
+    expect((await getInboxEntries(server, rep.id)).filter(({ read }) => !read)).toEqual([]),
+  );
+});
+
+test('the inbox works when the user refuses notifications', async () => {
+  const rep = await createRep(server);
+  await saveEntries(rep.id, 1);
+  const device = createTestDevice();
+  device.pushService.isPermissionDenied = true;
+
+  await renderApp({ account: rep, device, initialUrl: '/notifications' });
+
+  expect(await screen.findByText('2 points were added to your wallet.')).toBeOnTheScreen();
+});
