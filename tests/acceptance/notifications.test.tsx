@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { getRecordedPushes } from '@/dev/functions/recorded-pushes';
@@ -50,7 +50,7 @@ test('acceptance check 10: with the "new proposal" push off, a proposal reaches 
   const { designer } = project;
   const app = await renderApp({ account: designer, initialUrl: '/designer/settings' });
   await waitForPushToken(designer.id, app.pushService.registration.token);
-  await fireEvent(await screen.findByRole('switch', { name: 'New proposals' }), 'valueChange', false);
+  await pressControl(/^New proposals/, 'switch');
   await waitFor(async () =>
     expect((await getUser(server, designer.id))?.notifPrefs.new_proposal).toBe(false),
   );

@@ -1,13 +1,8 @@
-import NodeXMLHttpRequest from 'xhr2';
-
 import { LOOPBACK_HOST } from '@/dev/emulators/ports';
 
-// Firestore's React Native build talks over XMLHttpRequest, and sends null where xhr2 expects undefined.
-globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
-  override send(body?: XMLHttpRequestBodyInit | null): void {
-    super.send(body || undefined);
-  }
-};
+import { StreamingXmlHttpRequest } from './streaming-xml-http-request';
+
+Object.assign(globalThis, { XMLHttpRequest: StreamingXmlHttpRequest });
 
 // After a connection error, Firestore probes the internet by fetching an image from google.com.
 const nodeFetch = globalThis.fetch;

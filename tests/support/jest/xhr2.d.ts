@@ -1,4 +1,0 @@
-declare module 'xhr2' {
-  const NodeXMLHttpRequest: typeof XMLHttpRequest;
-  export default NodeXMLHttpRequest;
-}
