@@ -68,8 +68,6 @@ export async function startSeaweed(): Promise<void> {
 
   const { child, exitCode } = startProcess(programPath, buildServerArguments(dataDirectory, configPath), {
     cwd: dataDirectory,
-    // By default a new bucket gets 7 volumes. A new master delays 6 of them by 15 s, and uploads fail meanwhile.
-    env: { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   // A graceful shutdown takes many seconds to flush data that is about to be deleted.

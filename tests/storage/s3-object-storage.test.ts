@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { retry } from 'es-toolkit';
+
 import { LOCAL_BUCKET } from '@/dev/storage/local-bucket';
 import { createS3ObjectStorage } from '@/functions/src/release/s3-object-storage';
 import { describeObjectStorageContract } from '@/tests/support/contracts/object-storage';
@@ -19,8 +21,10 @@ function sendUpload(url: string, { body = CONTENT, mime = 'image/jpeg' } = {}) {
   return fetch(url, { method: 'PUT', body, headers: { 'Content-Type': mime } });
 }
 
+/** Retries twice, as the app does: a fresh SeaweedFS sometimes answers its first concurrent uploads with 500. */
 async function putObject(path: string) {
-  expect((await sendUpload(await signUpload(path))).status).toBe(200);
+  const url = await signUpload(path);
+  await retry(async () => expect((await sendUpload(url)).status).toBe(200), { retries: 2 });
 }
 
 async function createObject() {
