@@ -24,7 +24,7 @@ export const timestampSchema = z.union([
 export const optionalTimestampSchema = timestampSchema.nullable().default(null);
 
 export const calendarDateSchema = z.iso.date(encodeValidationMessage('invalidDate'));
-export const categorySchema = z.enum(CATEGORIES, encodeValidationMessage('categoryRequired'));
+const categorySchema = z.enum(CATEGORIES, encodeValidationMessage('categoryRequired'));
 export const regionSchema = z.enum(REGIONS, encodeValidationMessage('regionRequired'));
 export const categoriesSchema = z.array(categorySchema).overwrite(uniq);
 export const regionsSchema = z.array(regionSchema).overwrite(uniq);

@@ -29,13 +29,15 @@ function buildFields(overrides: Partial<ProposalValues> = {}) {
 }
 
 function listErrors(values: ProposalValues) {
-  return (schema.safeParse(values).error?.issues ?? []).map(({ path, message }) => `${path.join('.')} ${message}`);
+  return (schema.safeParse(values).error?.issues ?? []).map(
+    ({ path, message }) => `${path.join('.')} ${message}`,
+  );
 }
 
 test('an empty form reports every required field at once', () => {
   expect(listErrors(EMPTY_PROPOSAL_VALUES).sort()).toEqual([
     'brand required',
-    'category categoryRequired',
+    'category required',
     'deliveryDate invalidDate',
     'productName required',
     'unit required',
@@ -48,7 +50,7 @@ test.each([
   [{ deliveryDate: '2027-03-01' }, 'deliveryDate pastDate'],
   [{ validUntil: '2027-03-01' }, 'validUntil pastDate'],
   [{ coverageArea: '1.44444' }, 'coverageArea tooManyDecimals:4'],
-  [{ category: 'stone' as const }, 'category categoryRequired'],
+  [{ category: 'stone' as const }, 'category required'],
 ])('%j gives the error "%s"', (overrides, expectedError) => {
   expect(listErrors(buildValues(overrides))).toEqual([expectedError]);
 });
@@ -81,7 +83,10 @@ test('earlier proposals list each product once, those that fit the project first
   const marble = buildFields({ category: 'stone', productName: 'Marble' });
   const latestBrick = buildFields({ unitPrice: '41,000' });
 
-  expect(listReusableProposals([marble, latestBrick, buildFields()], ['tile'])).toEqual([latestBrick, marble]);
+  expect(listReusableProposals([marble, latestBrick, buildFields()], ['tile'])).toEqual([
+    latestBrick,
+    marble,
+  ]);
 });
 
 test('the search matches words of the brand and the product in any order', () => {

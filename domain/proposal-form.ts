@@ -115,7 +115,7 @@ export function createProposalFormSchema(
       context.addIssue({
         code: 'custom',
         path: ['category'],
-        message: encodeValidationMessage('categoryRequired'),
+        message: encodeValidationMessage('required'),
       });
     }
     for (const name of ['deliveryDate', 'validUntil'] as const) {

@@ -1,10 +1,9 @@
 import * as z from 'zod';
 
 import { HOUR_MS } from './calendar-date';
-import { AREA_UNITS, PROPOSAL_UNITS } from './catalog';
+import { AREA_UNITS, CATEGORIES, PROPOSAL_UNITS } from './catalog';
 import {
   calendarDateSchema,
-  categorySchema,
   createDecimalSchema,
   createKrwSchema,
   createMultilineSchema,
@@ -31,7 +30,7 @@ export type Coverage = z.output<typeof coverageSchema>;
 
 /** What a rep writes. */
 export const proposalContentSchema = z.strictObject({
-  category: categorySchema,
+  category: z.enum(CATEGORIES, encodeValidationMessage('required')),
   brand: requiredNameSchema,
   productName: requiredNameSchema,
   spec: createMultilineSchema(LIMITS.specLength),

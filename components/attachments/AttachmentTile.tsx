@@ -68,6 +68,7 @@ export function AttachmentTile({
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.captionText}
             >
               {caption}
             </Typography>
@@ -113,6 +114,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', gap: 2 },
   document: { paddingHorizontal: spacing.xs, paddingBottom: spacing.lg, gap: 0 },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingVertical: 1 },
+  captionText: { fontSize: 11 },
   progress: { width: '72%' },
   removeButton: {
     position: 'absolute',

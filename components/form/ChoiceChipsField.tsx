@@ -6,7 +6,10 @@ import { useField, type ControlledFieldProps } from '@/components/form/useField'
 import { Chip, type ChipProps } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 
-export interface ChoiceOption<TChoice> extends Pick<ChipProps, 'label' | 'icon' | 'swatch' | 'isDisabled'> {
+export interface ChoiceOption<TChoice> extends Pick<
+  ChipProps,
+  'label' | 'icon' | 'swatch' | 'isDisabled' | 'isFlexible'
+> {
   value: TChoice;
 }
 

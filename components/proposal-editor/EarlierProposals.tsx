@@ -130,7 +130,8 @@ function EarlierProposalRow({
     <ListRow
       leading={<ProposalThumbnail proposal={proposal} />}
       title={proposal.productName}
-      caption={`${proposal.brand} · ${formatUnitPrice(proposal)}`}
+      caption={`${formatUnitPrice(proposal)} · ${proposal.brand}`}
+      isTruncated
       onPress={() => onSelect(proposal)}
     />
   );

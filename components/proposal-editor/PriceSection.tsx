@@ -41,7 +41,11 @@ export function PriceSection({ control, priceInputRef }: PriceSectionProps): Rea
         control={control}
         name="unit"
         label={t('proposalEditor.price.unit')}
-        options={PROPOSAL_UNITS.map((unit) => ({ value: unit, label: t(`catalog.unit.${unit}`) }))}
+        options={PROPOSAL_UNITS.map((unit) => ({
+          value: unit,
+          label: t(`catalog.unit.${unit}`),
+          isFlexible: true,
+        }))}
         isRequired
       />
       <CoverageField control={control} />

@@ -65,7 +65,6 @@ export function ProposalEditor({
 
   function reviewProposal(): void {
     Keyboard.dismiss();
-    submission.clearError();
     const areAttachmentsReady = attachments.validate();
     void form.handleSubmit((fields) => {
       if (areAttachmentsReady) setConfirmedFields(fields);

@@ -68,6 +68,7 @@ function SendBar({
 
   function pressSend(): void {
     setHasPressedSend(true);
+    submission.clearError();
     if (isBalanceLow) playErrorHaptic();
     else onSend();
   }

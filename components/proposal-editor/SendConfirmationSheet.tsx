@@ -55,12 +55,7 @@ export function SendConfirmationSheet({
   const today = useToday();
   const { category } = fields;
   const { totalAmount } = calculateQuote(fields, getRequirement(project, category));
-  const priceTexts = [
-    quoteText.formatUnitPrice(fields),
-    quoteText.formatVatBasis(fields.isVatIncluded),
-    totalAmount === null ? null : t('proposalEditor.confirm.total', { amount: formatKrw(totalAmount) }),
-    totalAmount !== null && fields.deliveryFee === null ? t('quotes.deliveryNotStated') : null,
-  ];
+  const totalLabel = t(fields.deliveryFee === null ? 'quotes.totalWithoutDelivery' : 'quotes.total');
   const proposalCount = project.proposalCountByCategory[category] ?? 0;
   const competitionKey = proposalCount === 0 ? 'noCompetitors' : 'competitors';
   const limit = LIMITS.proposalsPerProject;
@@ -95,8 +90,15 @@ export function SendConfirmationSheet({
             {fields.productName}
           </Typography>
           <Typography variant="caption" tone="muted" isTabular>
-            {priceTexts.filter(Boolean).join(' · ')}
+            {`${quoteText.formatUnitPrice(fields)} · ${quoteText.formatVatBasis(fields.isVatIncluded)}`}
           </Typography>
+          {totalAmount !== null && (
+            <Typography
+              variant="captionStrong"
+              tone="primary"
+              isTabular
+            >{`${totalLabel}: ${formatKrw(totalAmount)}`}</Typography>
+          )}
         </View>
       </View>
       {project.acceptedCategories.includes(category) && (
@@ -118,7 +120,7 @@ export function SendConfirmationSheet({
         )}
         <MetaItem
           icon="layers-outline"
-          label={t('proposalEditor.confirm.ordinal', {
+          label={t(`proposalEditor.confirm.${sentCount + 1 < limit ? 'ordinal' : 'last'}`, {
             number: sentCount + 1,
             limit,
             remaining: limit - sentCount - 1,

@@ -13,6 +13,8 @@ export interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Shares its row equally with its siblings, for a label of a few letters. */
+  isFlexible?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   /** A picture 26 wide before the label. */
@@ -28,6 +30,7 @@ export function Chip({
   onPress,
   isSelected = false,
   isDisabled = false,
+  isFlexible = false,
   icon,
   trailingIcon,
   swatch,
@@ -50,11 +53,16 @@ export function Chip({
       {...selectionState}
       disabled={isDisabled}
       onPress={handlePress}
-      style={[styles.target, isDisabled && styles.disabled]}
+      style={[
+        styles.target,
+        isFlexible && styles.flexibleTarget,
+        isDisabled && !isSelected && styles.disabled,
+      ]}
     >
       <View
         style={[
           styles.pill,
+          isFlexible && styles.flexiblePill,
           swatch !== undefined && styles.pillWithSwatch,
           isSelected
             ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
@@ -66,6 +74,7 @@ export function Chip({
         <Typography variant="label" tone={tone} style={styles.label}>
           {label}
         </Typography>
+        {isDisabled && isSelected && <Icon name="lock-closed" size={14} tone={tone} />}
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={isSelected ? 'primary' : 'muted'} />}
       </View>
     </Touchable>
@@ -87,6 +96,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.xl,
   },
+  flexibleTarget: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget - 2 },
+  flexiblePill: { minWidth: 0, paddingHorizontal: 0 },
   pillWithSwatch: { paddingLeft: 6 },
   label: { flexShrink: 1 },
 });
