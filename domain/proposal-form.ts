@@ -102,7 +102,8 @@ function readFields(values: ProposalValues, context: z.RefinementCtx): ProposalF
   for (const { path, message } of description.error?.issues ?? []) {
     context.addIssue({ code: 'custom', path, message });
   }
-  return pricing === null || !description.success ? z.NEVER : { ...description.data, ...pricing };
+  if (pricing === null || !description.success) return z.NEVER;
+  return { ...description.data, ...pricing };
 }
 
 /** `categories` are the ones that the rep can choose for the project. */

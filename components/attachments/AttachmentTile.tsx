@@ -36,6 +36,7 @@ export function AttachmentTile({
   const { colors } = useTheme();
   const { status, progress, retry } = useUploadStatus(attachment);
   const statusText = t(`media.attachments.status.${status}`);
+  const isPdf = attachment.item.mime === 'application/pdf';
   const hasFailed = status === 'failed';
   const scrimStyle = { backgroundColor: colors.photoScrim };
 
@@ -50,15 +51,14 @@ export function AttachmentTile({
         onPress={hasFailed ? retry : onPress}
         style={[styles.tile, { backgroundColor: colors.surfaceMuted, borderColor: colors.border }]}
       >
-        {attachment.item.mime === 'application/pdf' ? (
+        {!isPdf && <AttachmentImage attachment={attachment} style={StyleSheet.absoluteFill} />}
+        {isPdf && status === 'uploaded' && (
           <View style={[styles.overlay, styles.document]}>
             <Icon name="document-text-outline" size={22} tone="primary" />
             <Typography variant="caption" numberOfLines={1} ellipsizeMode="middle">
               {name}
             </Typography>
           </View>
-        ) : (
-          <AttachmentImage attachment={attachment} style={StyleSheet.absoluteFill} />
         )}
         {status === 'uploaded' && caption !== null && (
           <View style={[styles.caption, scrimStyle]}>
