@@ -1,4 +1,5 @@
 import type { Category } from './catalog';
+import { LIMITS } from './limits';
 import type { AssessedProposal } from './quote-comparison';
 
 export interface ProposalFilter {
@@ -18,4 +19,11 @@ export function filterProposals(
     ({ proposal }) =>
       (category === null || proposal.category === category) && (!isLikedOnly || proposal.likedAt !== null),
   );
+}
+
+/** Whether `assessedProposals` make one like-for-like table as they are: few enough, and of one category. */
+export function canCompareAll(assessedProposals: readonly AssessedProposal[]): boolean {
+  const proposalCount = assessedProposals.length;
+  const categoryCount = new Set(assessedProposals.map(({ proposal }) => proposal.category)).size;
+  return proposalCount > 1 && proposalCount <= LIMITS.comparedProposalCount && categoryCount === 1;
 }

@@ -133,7 +133,6 @@ export const sizes = { touchTarget: 44, control: 52, chip: 38 } as const;
 export const shadows = {
   card: '0 6px 16px rgba(27, 33, 30, 0.05)',
   floating: '0 4px 14px rgba(0, 0, 0, 0.18)',
-  overPhoto: '0 0 3px 1px rgba(0, 0, 0, 0.45)',
 } as const;
 
 export const typography = {

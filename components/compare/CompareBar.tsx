@@ -4,32 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { LIMITS } from '@/domain/limits';
+import { canCompareAll } from '@/domain/proposal-filter';
+import type { AssessedProposal } from '@/domain/quote-comparison';
 import type { ProposalSelection } from '@/hooks/useProposalSelection';
 import { openComparison } from '@/utils/designer-routes';
 
 interface CompareBarProps {
   projectId: string;
   selection: ProposalSelection;
-  /** The listed proposals. When they fit in one table, they can be compared without selecting them. */
-  listedIds: readonly string[];
+  /** When these fit in one table, they can be compared without selecting them. */
+  listedProposals: readonly AssessedProposal[];
 }
 
-export function CompareBar({ projectId, selection, listedIds }: CompareBarProps): ReactNode {
+export function CompareBar({ projectId, selection, listedProposals }: CompareBarProps): ReactNode {
   const { t } = useTranslation();
   const { selectedIds, clearSelection } = selection;
   const limit = LIMITS.comparedProposalCount;
 
   if (selectedIds.length === 0) {
-    const canCompareAll = listedIds.length <= limit;
+    const isListComparable = canCompareAll(listedProposals);
+    const listedIds = listedProposals.map(({ proposal }) => proposal.id);
     return (
       <ActionBar>
         <Button
           variant="tinted"
-          icon={canCompareAll ? 'git-compare-outline' : 'checkmark-circle-outline'}
+          icon={isListComparable ? 'git-compare-outline' : 'add-circle-outline'}
           label={
-            canCompareAll ? t('compare.all', { count: listedIds.length }) : t('compare.selectHint', { limit })
+            isListComparable
+              ? t('compare.all', { count: listedIds.length })
+              : t('compare.selectHint', { limit })
           }
-          isDisabled={!canCompareAll}
+          isDisabled={!isListComparable}
           onPress={() => openComparison(projectId, listedIds)}
         />
       </ActionBar>

@@ -55,6 +55,7 @@ function RankedCost({ assessed }: CellProps): ReactNode {
           {t('quotes.deliveryNotStated')}
         </Typography>
       )}
+      <QuoteMark assessed={assessed} mark="expired" />
     </>
   );
 }
@@ -92,7 +93,6 @@ export function UnitPriceCell({ assessed }: CellProps): ReactNode {
         </Typography>
       )}
       <QuoteMark assessed={assessed} mark="installationIncluded" />
-      <QuoteMark assessed={assessed} mark="expired" />
     </>
   );
 }

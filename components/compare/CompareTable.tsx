@@ -27,7 +27,7 @@ const STICKY_HEADER_INDICES = [1];
 
 interface CompareTableProps {
   columns: readonly AssessedProposal[];
-  /** Footnotes, shown under the last row. */
+  /** Shown above the first row. */
   notes: readonly string[];
   canAccept: boolean;
   onAccept: (proposalId: string) => void;
@@ -122,13 +122,13 @@ export function CompareTable({ columns, notes, canAccept, onAccept }: CompareTab
               renderCell={({ proposal }) => <ProductName proposal={proposal} />}
             />
           </View>
-          {rows.map((row) => (
-            <CompareRow key={row.label} row={row} columns={columns} scrollOffset={scrollOffset} />
-          ))}
           {notes.map((note) => (
             <PinnedLine key={note} scrollOffset={scrollOffset} style={styles.note}>
               <MetaItem icon="information-circle-outline" label={note} />
             </PinnedLine>
+          ))}
+          {rows.map((row) => (
+            <CompareRow key={row.label} row={row} columns={columns} scrollOffset={scrollOffset} />
           ))}
         </ScrollView>
         <CompareColumns
@@ -150,6 +150,6 @@ const styles = StyleSheet.create({
   brandMark: { position: 'absolute', left: 6, right: 6, bottom: 6, pointerEvents: 'none' },
   names: { paddingVertical: 6, borderBottomWidth: 1 },
   name: { minHeight: sizes.touchTarget, paddingTop: 2 },
-  note: { paddingVertical: spacing.md },
+  note: { paddingTop: 10 },
   actions: { marginTop: -1, paddingVertical: spacing.md, borderTopWidth: 1 },
 });

@@ -89,9 +89,15 @@ export function useCompareRows(columns: readonly AssessedProposal[]): CompareRow
     ),
     defineTextRow(t('quotes.facts.spec'), ({ proposal }) => proposal.spec),
     defineTextRow(t('quotes.facts.options'), ({ proposal }) => proposal.options.join(', ')),
-    defineTextRow(t('quotes.facts.validUntil'), ({ proposal: { validUntil } }) =>
-      validUntil === null ? null : formatDate(validUntil),
-    ),
+    {
+      label: t('quotes.facts.validUntil'),
+      renderCell: (assessed) => (
+        <>
+          <TextCell text={assessed.proposal.validUntil && formatDate(assessed.proposal.validUntil)} />
+          <QuoteMark assessed={assessed} mark="expired" />
+        </>
+      ),
+    },
     defineTextRow(
       t('compare.rows.rep'),
       ({ proposal }) => [proposal.repName, proposal.repCompany].filter(Boolean).join('\n'),

@@ -15,8 +15,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { CATEGORIES, type Category } from '@/domain/catalog';
-import { LIMITS } from '@/domain/limits';
-import { filterProposals } from '@/domain/proposal-filter';
+import { canCompareAll, filterProposals } from '@/domain/proposal-filter';
 import type { AssessedProposal } from '@/domain/quote-comparison';
 import { withData } from '@/hooks/loadable';
 import { useLikedProposals } from '@/hooks/useLikedProposals';
@@ -30,7 +29,7 @@ interface ProjectHeadingItem {
   type: 'project';
   id: string;
   title: string;
-  proposalIds: string[];
+  proposals: AssessedProposal[];
 }
 type LikedItem = ProjectHeadingItem | { type: 'proposal'; id: string; assessed: AssessedProposal };
 
@@ -41,16 +40,16 @@ function groupByProject(proposals: readonly AssessedProposal[]): LikedItem[] {
         type: 'project',
         id: projectId,
         title: group[0]?.proposal.projectTitle ?? '',
-        proposalIds: group.map(({ proposal }) => proposal.id),
+        proposals: group,
       },
       ...group.map((assessed): LikedItem => ({ type: 'proposal', id: assessed.proposal.id, assessed })),
     ],
   );
 }
 
-function ProjectHeading({ item: { id, title, proposalIds } }: { item: ProjectHeadingItem }): ReactNode {
+function ProjectHeading({ item: { id, title, proposals } }: { item: ProjectHeadingItem }): ReactNode {
   const { t } = useTranslation();
-  const canCompare = proposalIds.length > 1 && proposalIds.length <= LIMITS.comparedProposalCount;
+  const proposalIds = proposals.map(({ proposal }) => proposal.id);
   return (
     <View style={styles.heading}>
       <Touchable
@@ -63,7 +62,7 @@ function ProjectHeading({ item: { id, title, proposalIds } }: { item: ProjectHea
         </Typography>
         <Icon name="chevron-forward" size={16} tone="muted" />
       </Touchable>
-      {canCompare && (
+      {canCompareAll(proposals) && (
         <Button
           variant="text"
           icon="git-compare-outline"

@@ -34,10 +34,10 @@ export function SelectionToggle({ label, isSelected, onToggle, style }: Selectio
       <View
         style={[
           styles.circle,
-          { borderColor: colors.onPhoto, backgroundColor: isSelected ? colors.primary : colors.heroLine },
+          { borderColor: colors.surface, backgroundColor: isSelected ? colors.primary : colors.surfaceMuted },
         ]}
       >
-        {isSelected && <Icon name="checkmark" size={16} tone="onPrimary" />}
+        <Icon name={isSelected ? 'checkmark' : 'add'} size={16} tone={isSelected ? 'onPrimary' : 'muted'} />
       </View>
     </Touchable>
   );
@@ -51,12 +51,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   circle: {
-    width: 24,
-    height: 24,
+    width: 26,
+    height: 26,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
     borderRadius: radius.pill,
-    boxShadow: shadows.overPhoto,
+    boxShadow: shadows.floating,
   },
 });

@@ -1,0 +1,173 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { setBlock } from '@/functions/src/blocks/set-block';
+import { updateProject } from '@/functions/src/projects/update-project';
+import {
+  chooseMenuAction,
+  renderProjectDetail,
+  renderProposalDetail,
+} from '@/tests/support/app/designer-app';
+import { renderApp } from '@/tests/support/app/render-app';
+import { pressControl, pressText } from '@/tests/support/app/user-actions';
+import { createRep } from '@/tests/support/server/accounts';
+import { acceptAsDesigner } from '@/tests/support/server/arrangements';
+import {
+  buildProjectInput,
+  createOpenProject,
+  createProposal,
+  type TestProposal,
+} from '@/tests/support/server/marketplace';
+import { getProposal } from '@/tests/support/server/queries';
+import { getEmulatorServer } from '@/tests/support/server/test-server';
+
+const server = getEmulatorServer();
+
+function buildTileRequirements(quantity: number) {
+  return { tile: { quantity, unit: 'm2', lossPercent: 5, location: '' } } as const;
+}
+
+async function blockFromProposalDetail({ project }: TestProposal) {
+  await renderProjectDetail(project);
+  await pressText('Terrazzo 600');
+  await chooseMenuAction(/Block this rep/);
+  await pressControl('Block');
+  await screen.findByText('Park Junho is blocked');
+}
+
+test('acceptance check 6: opening a sent proposal changes the rep’s badge to viewed', async () => {
+  const { project, rep } = await createProposal(server);
+  await renderProjectDetail(project);
+
+  await pressText('Terrazzo 600');
+  await screen.findByText('Viewed');
+
+  await renderApp({ account: rep, initialUrl: '/rep/proposals' });
+  expect(await screen.findByRole('button', { name: /Terrazzo 600.*Viewed/ })).toBeOnTheScreen();
+});
+
+describe('after a block', () => {
+  test('acceptance check 8: their proposals vanish from the designer’s list', async () => {
+    await blockFromProposalDetail(await createProposal(server));
+
+    expect(await screen.findByRole('heading', { name: 'No proposals yet' })).toBeOnTheScreen();
+  });
+
+  test('acceptance check 8: their proposal shows as blocked', async () => {
+    const proposal = await createProposal(server);
+    await blockFromProposalDetail(proposal);
+
+    await renderApp({ account: proposal.rep, initialUrl: '/rep/proposals' });
+
+    expect(await screen.findByRole('button', { name: /Terrazzo 600.*Blocked/ })).toBeOnTheScreen();
+  });
+
+  test('acceptance check 8: the project leaves their feed', async () => {
+    const proposal = await createProposal(server);
+    await createOpenProject(server, { title: 'Another designer’s office' });
+    await blockFromProposalDetail(proposal);
+
+    await renderApp({ account: proposal.rep, initialUrl: '/rep/feed' });
+
+    await screen.findByText('Another designer’s office');
+    expect(screen.queryByText('Seongsu café')).not.toBeOnTheScreen();
+  });
+});
+
+test('the Block confirmation names an accepted proposal in another project', async () => {
+  const accepted = await createProposal(server);
+  await acceptAsDesigner(accepted);
+  const project = await createOpenProject(server, { designer: accepted.designer });
+  await renderProposalDetail(await createProposal(server, { project, rep: accepted.rep }));
+
+  await chooseMenuAction(/Block this rep/);
+
+  expect(await screen.findByText(/This also hides 1 proposal that you accepted/)).toBeOnTheScreen();
+});
+
+test('unblocking a rep brings their proposals back', async () => {
+  const { project, designer, rep } = await createProposal(server);
+  await designer.call(setBlock, { repId: rep.id, isBlocked: true });
+  const app = await renderApp({ account: designer, initialUrl: '/designer/blocked-reps' });
+
+  await pressControl('Unblock Park Junho');
+  await screen.findByText('No blocked reps');
+  await app.navigate(`/designer/projects/${project.id}`);
+
+  expect(await screen.findByText('Terrazzo 600')).toBeOnTheScreen();
+});
+
+test('an open proposal disappears when its rep is blocked from another phone', async () => {
+  const proposal = await createProposal(server);
+  await renderProposalDetail(proposal);
+  await screen.findByText('Viewed');
+
+  await proposal.designer.call(setBlock, { repId: proposal.rep.id, isBlocked: true });
+
+  expect(await screen.findByText('This proposal is no longer available')).toBeOnTheScreen();
+});
+
+test('Accept records the chosen option', async () => {
+  const proposal = await createProposal(server, { options: ['Moss', 'Jade'] });
+  await renderProposalDetail(proposal);
+
+  await pressControl('Accept for tile');
+  await pressControl('Jade', 'radio');
+  await pressControl('Accept proposal');
+
+  await screen.findByText('Jade · chosen');
+  expect(await getProposal(server, proposal.id)).toMatchObject({
+    status: 'accepted',
+    acceptedOption: 'Jade',
+  });
+});
+
+test('accepting a second proposal names the first, and replaces it', async () => {
+  const first = await createProposal(server, { productName: 'Celadon brick' });
+  await acceptAsDesigner(first);
+  await renderProposalDetail(await createProposal(server, { project: first.project }));
+
+  await pressControl('Accept for tile');
+  await screen.findByText('This replaces Celadon brick');
+  await pressControl('Replace and accept');
+
+  await waitFor(async () => expect(await getProposal(server, first.id)).toMatchObject({ status: 'viewed' }));
+});
+
+test('Request another opens a draft for the accepted category only', async () => {
+  const project = await createOpenProject(server, { categories: ['tile', 'stone'] });
+  const proposal = await createProposal(server, { project });
+  await acceptAsDesigner(proposal);
+  await renderProposalDetail(proposal);
+
+  await pressControl('Request another');
+  await pressControl('Create the draft');
+
+  expect(await screen.findByRole('checkbox', { name: 'Tile' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Stone' })).not.toBeChecked();
+});
+
+test('after the quantity changes, the proposal says what it was quoted for and prices the new quantity', async () => {
+  const project = await createOpenProject(server, { quantityRequirements: buildTileRequirements(50) });
+  await renderProposalDetail(await createProposal(server, { project }));
+  await screen.findByText('₩1,813,240');
+
+  const changes = { projectId: project.id, quantityRequirements: buildTileRequirements(60) };
+  await project.designer.call(updateProject, buildProjectInput(project.designer.id, changes));
+
+  expect(await screen.findByText('Quoted for 50 m²')).toBeOnTheScreen();
+  expect(screen.getByText('₩2,145,880')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Call Park Junho', /^tel:\+821020000000$/],
+  ['E-mail Park Junho', /^mailto:rep-.+@example\.com\?subject=Seongsu%20caf%C3%A9%3A%20Terrazzo%20600$/],
+])('"%s" opens the phone’s app for it', async (label, expectedUrl) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const rep = await createRep(server, { phone: '+821020000000' });
+  await renderProposalDetail(await createProposal(server, { rep }));
+
+  await pressControl(label);
+
+  expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(expectedUrl));
+});

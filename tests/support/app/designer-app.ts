@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { sortBy } from 'es-toolkit';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { TestInstance } from 'test-renderer';
+
+import type { TestProject, TestProposal } from '../server/marketplace';
+import { renderApp } from './render-app';
+import { pressControl } from './user-actions';
+
+export function renderProjectDetail({ id, designer }: TestProject) {
+  return renderApp({ account: designer, initialUrl: `/designer/projects/${id}` });
+}
+
+export function renderProposalDetail({ id, designer }: TestProposal) {
+  return renderApp({ account: designer, initialUrl: `/designer/proposals/${id}` });
+}
+
+export function renderComparison({ id, designer }: TestProject, proposals: readonly { id: string }[]) {
+  const ids = proposals.map((proposal) => proposal.id).join(',');
+  return renderApp({ account: designer, initialUrl: `/designer/projects/${id}/compare?ids=${ids}` });
+}
+
+export async function chooseMenuAction(name: RegExp) {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
+export function selectForComparison(productName: string) {
+  return pressControl(`Select ${productName} to compare`, 'checkbox');
+}
+
+/** FlashList recycles its rows, so their order on screen follows their offsets and not the tree. */
+function getOffsetTop(element: TestInstance | null): number {
+  if (element === null) return 0;
+  const top = StyleSheet.flatten(element.props.style as StyleProp<ViewStyle>)?.top;
+  return (typeof top === 'number' ? top : 0) + getOffsetTop(element.parent);
+}
+
+/** The products of the mounted proposal rows, from top to bottom. */
+export function getListedProducts() {
+  const likeButtons = screen.queryAllByLabelText(/^(Like|Unlike) /);
+  return sortBy(likeButtons, [getOffsetTop]).map((button) =>
+    String(button.props.accessibilityLabel).replace(/^\S+ /, ''),
+  );
+}

@@ -1,0 +1,43 @@
+import type { Proposal } from '@/domain/proposal';
+
+/** A sent tile proposal at ₩30,000 per m², VAT extra, with free delivery. */
+export function buildProposal(overrides: Partial<Proposal> = {}): Proposal {
+  return {
+    id: 'proposal',
+    projectId: 'project',
+    repId: 'rep',
+    designerId: 'designer',
+    category: 'tile',
+    brand: 'Doldam',
+    productName: 'Terrazzo 600',
+    spec: '',
+    unitPrice: 30_000,
+    unit: 'm2',
+    coverage: null,
+    isVatIncluded: false,
+    deliveryFee: 0,
+    options: [],
+    deliveryDate: '2027-03-10',
+    deliveryTerms: '',
+    validUntil: null,
+    message: '',
+    imagePaths: [],
+    status: 'sent',
+    hiddenByBlock: false,
+    pointsSpent: 10,
+    acceptedOption: null,
+    quotedRequirement: null,
+    projectTitle: 'Seongsu café',
+    projectArea: 'Seongdong-gu',
+    projectStatus: 'open',
+    repName: 'Park Junho',
+    repCompany: 'Doldam Tile',
+    repEmail: null,
+    repPhone: null,
+    createdAt: 0,
+    viewedAt: null,
+    likedAt: null,
+    refundedAt: null,
+    ...overrides,
+  };
+}
