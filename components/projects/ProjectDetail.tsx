@@ -92,8 +92,7 @@ export function ProjectDetail({ project, initialCategory }: ProjectDetailProps):
     }
     const canCompare = listedProposals.length > 1 || selection.selectedIds.length > 0;
     if (segment !== 'proposals' || !canCompare) return null;
-    const listedIds = listedProposals.map(({ proposal }) => proposal.id);
-    return <CompareBar projectId={project.id} selection={selection} listedIds={listedIds} />;
+    return <CompareBar projectId={project.id} selection={selection} listedProposals={listedProposals} />;
   }
 
   const header = (
