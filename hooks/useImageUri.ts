@@ -18,7 +18,9 @@ export function useImageUri(path: string | null): string | null | undefined {
     void getImageUri(mediaStore, path)
       .catch(() => null)
       .then((uri) => {
-        if (isCurrent) setResult({ path, uri });
+        if (!isCurrent) return;
+        // A failed request keeps the earlier URI of `path`, so losing the connection does not blank a shown image.
+        setResult((previous) => (uri === null && previous?.path === path ? previous : { path, uri }));
       });
     return () => {
       isCurrent = false;
