@@ -50,7 +50,13 @@ export function ProposalListToolbar({
         <Icon name="swap-vertical-outline" size={16} />
         <Typography variant="label">{sortLabel}</Typography>
       </Touchable>
-      <Touchable role="checkbox" aria-checked={isLikedOnly} onPress={toggleLikedOnly} style={styles.control}>
+      <Touchable
+        role="checkbox"
+        aria-label={t('proposals.likedOnly')}
+        aria-checked={isLikedOnly}
+        onPress={toggleLikedOnly}
+        style={styles.control}
+      >
         <Icon name={isLikedOnly ? 'heart' : 'heart-outline'} size={16} tone={likedTone} />
         <Typography variant="label" tone={likedTone}>
           {t('proposals.likedOnly')}

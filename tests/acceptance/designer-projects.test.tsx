@@ -97,7 +97,7 @@ test('Duplicate opens the editor with a copy of the brief', async () => {
   await renderProjectDetail(await createOpenProject(server, { notes: 'Warm, matt finishes' }));
   await screen.findByText(/^Photo/);
 
-  await chooseMenuAction(/^Duplicate/);
+  await chooseMenuAction(/Duplicate/);
 
   expect(await screen.findByDisplayValue('Warm, matt finishes')).toBeOnTheScreen();
 });
@@ -106,6 +106,15 @@ test.each(['deleted', 'not%20an%20id'])('the project id "%s" shows that the proj
   await renderProjectDetail({ id, designer: await createDesigner(server) });
 
   expect(await screen.findByText('This project is no longer available')).toBeOnTheScreen();
+});
+
+test('going back from a linked project leads to Home', async () => {
+  await renderProjectDetail(await createOpenProject(server));
+  await screen.findByText('Seongsu café');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('My projects')).toBeOnTheScreen();
 });
 
 test('History separates ongoing projects from closed ones', async () => {

@@ -137,7 +137,7 @@ test.each([
   await renderProjectDetail(project);
 
   await pressControl('Sort by: Newest');
-  await pressControl(new RegExp(`^${sort}`), 'radio');
+  await pressControl(new RegExp(sort), 'radio');
 
   await waitFor(() => expect(getListedProducts()).toEqual([...expectedProducts, 'No coverage']));
 });
