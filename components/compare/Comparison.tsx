@@ -71,7 +71,7 @@ export function Comparison({ project, proposals, columns, missingCount }: Compar
           project={project}
           assessed={acceptingColumn}
           onClose={() => setAcceptingId(null)}
-          onRequestAnother={() => requestAnother.run(acceptingColumn.proposal.category)}
+          requestAnother={requestAnother}
         />
       )}
     </>

@@ -21,13 +21,14 @@ export interface RoleTab {
   badgeCount?: number;
 }
 
-/** The tab navigator of one role. Render it from the `_layout` of the directory that holds the tabs. */
+/** The tab navigator of one role. Render it from the `_layout` of the tabs, with the first as its `anchor`. */
 export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
     <Tabs
+      backBehavior="initialRoute"
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={{
         headerShown: false,

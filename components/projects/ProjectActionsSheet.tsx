@@ -37,6 +37,8 @@ export function ProjectActionsSheet({ project, isVisible, onClose }: ProjectActi
     label: t('projects.actions.duplicate'),
     caption: t('projects.actions.duplicateCaption'),
     icon: 'copy-outline',
+    isDisabled: !duplicateProject.isReady,
+    needsConnection: !duplicateProject.isReady,
     onPress: () => duplicateProject.run(),
   };
   const completeAction: ServerSheetAction = {

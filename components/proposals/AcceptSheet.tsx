@@ -19,6 +19,7 @@ import { useAcceptProposal } from '@/hooks/useAcceptProposal';
 import { useAcceptRestriction } from '@/hooks/useAcceptRestriction';
 import { useProjectProposals } from '@/hooks/useProjectProposals';
 import { useQuoteText } from '@/hooks/useQuoteText';
+import type { RequestAnother } from '@/hooks/useRequestAnother';
 import { spacing } from '@/theme/tokens';
 
 import { ProposalThumbnail } from './ProposalThumbnail';
@@ -28,7 +29,7 @@ interface AcceptSheetProps {
   assessed: AssessedProposal;
   onClose: () => void;
   /** Offered in place of replacing the category's accepted proposal. */
-  onRequestAnother: () => void;
+  requestAnother: RequestAnother;
 }
 
 function AcceptSummary({ assessed: { proposal, quote } }: { assessed: AssessedProposal }): ReactNode {
@@ -56,7 +57,7 @@ function AcceptSummary({ assessed: { proposal, quote } }: { assessed: AssessedPr
 }
 
 /** Confirms an acceptance with its option and what it replaces, or changes the option of an accepted proposal. */
-export function AcceptSheet({ project, assessed, onClose, onRequestAnother }: AcceptSheetProps): ReactNode {
+export function AcceptSheet({ project, assessed, onClose, requestAnother }: AcceptSheetProps): ReactNode {
   const { t } = useTranslation();
   const { proposal } = assessed;
   const [isOptionChange] = useState(proposal.status === 'accepted');
@@ -94,10 +95,10 @@ export function AcceptSheet({ project, assessed, onClose, onRequestAnother }: Ac
             <Button
               variant="text"
               label={t('proposals.requestAnother.needBoth')}
-              isDisabled={restriction !== null || accept.isPending}
+              isDisabled={!requestAnother.isReady || accept.isPending}
               onPress={() => {
                 onClose();
-                onRequestAnother();
+                requestAnother.run(proposal.category);
               }}
             />
           )}

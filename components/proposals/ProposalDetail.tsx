@@ -21,6 +21,7 @@ import type { Loadable } from '@/hooks/loadable';
 import { useAcceptRestriction } from '@/hooks/useAcceptRestriction';
 import { useBlockRep } from '@/hooks/useBlockRep';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useMarkViewed } from '@/hooks/useMarkViewed';
 import { useRequestAnother } from '@/hooks/useRequestAnother';
 import { radius, spacing } from '@/theme/tokens';
@@ -45,12 +46,14 @@ export function ProposalDetail({ project, assessed, loadable, onBlocked }: Propo
   const { formatDateTime } = useFormatters();
   const { proposal, requirement } = assessed;
   const [openSheet, setOpenSheet] = useState<'menu' | 'accept' | 'report' | null>(null);
+  const isOffline = useIsOffline();
   const restriction = useAcceptRestriction(project);
   const requestAnother = useRequestAnother(project.id);
   const blockRep = useBlockRep(proposal, onBlocked);
   useMarkViewed([proposal]);
 
   const isAccepted = proposal.status === 'accepted';
+  const requestRestriction = isOffline && !requestAnother.isReady ? t('common.offline.actionDisabled') : null;
   const closeSheet = (): void => setOpenSheet(null);
   const menuActions: (ServerSheetAction | false)[] = [
     isAccepted &&
@@ -83,13 +86,14 @@ export function ProposalDetail({ project, assessed, loadable, onBlocked }: Propo
       onMorePress={() => setOpenSheet('menu')}
       banner={<ConnectionBanner loadable={loadable} />}
       footer={
-        <ActionBar hint={isAccepted ? null : restriction}>
+        <ActionBar hint={isAccepted ? requestRestriction : restriction}>
           <ProposalLikeButton proposal={proposal} variant="tile" />
           {isAccepted ? (
             <Button
               variant="tinted"
               icon="add"
               label={t('proposals.requestAnother.action')}
+              isDisabled={!requestAnother.isReady}
               onPress={() => requestAnother.run(proposal.category)}
             />
           ) : (
@@ -148,7 +152,7 @@ export function ProposalDetail({ project, assessed, loadable, onBlocked }: Propo
               project={project}
               assessed={assessed}
               onClose={closeSheet}
-              onRequestAnother={() => requestAnother.run(proposal.category)}
+              requestAnother={requestAnother}
             />
           )}
         </>

@@ -95,7 +95,6 @@ test('offline, closing a project is disabled and says why', async () => {
 
 test('Duplicate opens the editor with a copy of the brief', async () => {
   await renderProjectDetail(await createOpenProject(server, { notes: 'Warm, matt finishes' }));
-  await screen.findByText(/^Photo/);
 
   await chooseMenuAction(/Duplicate/);
 

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RoleTabs } from '@/components/layout/RoleTabs';
 
+/** The tab under a screen that a link or a push opened. */
+export const unstable_settings = { anchor: 'feed' };
+
 export default function RepTabsLayout(): ReactNode {
   const { t } = useTranslation();
   return (

@@ -28,6 +28,7 @@ async function selectTwoTiles(app: AppDriver): Promise<void> {
   const checkboxes = app.page.getByRole('checkbox', { name: 'to compare' });
   await checkboxes.nth(0).click();
   await checkboxes.nth(1).click();
+  await app.scrollBy(-1000);
 }
 
 async function scrollTableToEnd(app: AppDriver): Promise<void> {
