@@ -5,7 +5,6 @@ import { purgeAccount } from '@/functions/src/accounts/purge-account';
 import { MarketplaceModel, type ModelProposal, type Outcome } from '@/tests/support/server/marketplace-model';
 import { DAY_MS } from '@/domain/calendar-date';
 import { getErrorCode } from '@/domain/errors';
-import { setBlock } from '@/functions/src/blocks/set-block';
 import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
 import { createRep, type TestAccount } from '@/tests/support/server/accounts';
 import {
@@ -249,7 +248,7 @@ const commands = fc.oneof(
 
 test('random sequences of actions agree with the model and keep every invariant', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(commands, { minLength: 30, maxLength: 30 }), (sequence) =>
+    fc.property(fc.array(commands, { minLength: 30, maxLength: 30 }), (sequence) =>
       fc.asyncModelRun(
         async () => ({ model: new MarketplaceModel(INITIAL_BALANCES), real: await createSystem() }),
         sequence,

@@ -44,7 +44,7 @@ export function getTypedCollection<Model extends object>(
   schema: z.ZodType<Model>,
 ): TypedCollection<Model> {
   return firestore.collection(name).withConverter<Model, StoredFields<Model>>({
-    toFirestore: (model: DocumentData) => encodeModel(model) as StoredFields<Model>,
+    toFirestore: (model: DocumentData) => encodeModel(model),
     fromFirestore: (snapshot) => schema.parse({ ...snapshot.data(), id: snapshot.id }),
   });
 }
@@ -69,7 +69,8 @@ export type Collections = {
 };
 
 export function createCollections(firestore: Firestore): Collections {
-  return mapValues(COLLECTION_SCHEMAS, (schema: z.ZodType<object>, name) =>
+  const collections = mapValues(COLLECTION_SCHEMAS, (schema: z.ZodType<object>, name) =>
     getTypedCollection(firestore, name, schema),
-  ) as Collections;
+  );
+  return collections as Collections;
 }
