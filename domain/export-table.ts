@@ -39,7 +39,8 @@ export type ExportCell =
 
 export interface ExportRow {
   imagePath: string | null;
-  isLowest: boolean;
+  /** The column by which this row is the lowest of its category, if it is. */
+  lowestColumn: ExportColumnKey | null;
   /** An empty cell, and every cell of a column that is left out, is absent. */
   cells: Partial<Record<ExportColumnKey, ExportCell>>;
 }

@@ -1,5 +1,5 @@
-/** Characters that a file system reserves or that have a meaning in a `file://` URI, and a leading dot. */
-const UNSAFE_CHARACTERS = /^\.|[/\\:*?"<>|#%\p{Cc}]/gu;
+/** Characters that a file system reserves, and a leading dot. */
+const UNSAFE_CHARACTERS = /^\.|[/\\:*?"<>|\p{Cc}]/gu;
 
 /** `text` as part of one path segment. `maxLength` counts code points, which take up to 4 of a name's 255 bytes. */
 export function sanitizeFileName(text: string, maxLength: number): string {

@@ -28,6 +28,14 @@ export interface Selections {
   isOverBudget: boolean;
 }
 
+function isAccepted({ proposal }: AssessedProposal): boolean {
+  return proposal.status === 'accepted';
+}
+
+export function hasAcceptedProposal(proposals: readonly AssessedProposal[]): boolean {
+  return proposals.some(isAccepted);
+}
+
 /** Summarizes what is accepted among `proposals`, which are all the live proposals of `project`. */
 export function summarizeSelections(
   project: Pick<Project, 'categories' | 'budgetMax'>,
@@ -36,7 +44,7 @@ export function summarizeSelections(
   const getProposalsIn = (category: Category): AssessedProposal[] =>
     proposals.filter(({ proposal }) => proposal.category === category);
 
-  const items = CATEGORIES.flatMap(getProposalsIn).filter(({ proposal }) => proposal.status === 'accepted');
+  const items = CATEGORIES.flatMap(getProposalsIn).filter(isAccepted);
   const openCategories = CATEGORIES.filter(
     (category) =>
       project.categories.includes(category) && !items.some(({ proposal }) => proposal.category === category),

@@ -23,6 +23,10 @@ export function createKrwCell(value: number | null, format: (amount: number) => 
   return value === null ? undefined : { type: 'krw', value, text: format(value) };
 }
 
+export function createTotalCell(t: TFunction, totalAmount: number | null): Cell {
+  return createKrwCell(totalAmount) ?? createTextCell(t('selections.notPriced'));
+}
+
 function createDateCell(date: CalendarDate | null): Cell {
   return date === null ? undefined : { type: 'date', date };
 }
@@ -48,7 +52,7 @@ function formatRemarks(t: TFunction, assessed: AssessedProposal, options: CellOp
     ...(includesPrices ? priceRemarks : []),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 /** The cell of every column for one proposal. The rep's name, contact details and message have no column. */
@@ -60,6 +64,7 @@ export function buildExportCells(
   const { proposal, requirement, quote, gapToLowest } = assessed;
   const { coverage, unit } = proposal;
   const quoteText = createQuoteText(t);
+  const vatBasis = quoteText.formatVatBasis(proposal.isVatIncluded);
 
   function createRedactedCell(repText: string): Cell {
     const text = redactContactDetails(repText);
@@ -101,15 +106,15 @@ export function buildExportCells(
       coverage === null || unit === 'm2'
         ? undefined
         : createTextCell(quoteText.formatUnitCount(coverage.area, coverage.unit)),
-    unitPrice: createKrwCell(proposal.unitPrice, () => quoteText.formatUnitPrice(proposal)),
-    vatBasis: createTextCell(quoteText.formatVatBasis(proposal.isVatIncluded)),
+    unitPrice: createKrwCell(proposal.unitPrice, () => `${quoteText.formatUnitPrice(proposal)}, ${vatBasis}`),
+    vatBasis: createTextCell(vatBasis),
     pricePerM2: createKrwCell(quote.pricePerM2),
     deliveryFee:
       createKrwCell(proposal.deliveryFee, quoteText.formatDeliveryFee) ??
       createTextCell(t('common.notStated')),
     netAmount: createKrwCell(quote.netAmount),
     vatAmount: createKrwCell(quote.vatAmount),
-    totalAmount: createKrwCell(quote.totalAmount) ?? createTextCell(t('selections.notPriced')),
+    totalAmount: createTotalCell(t, quote.totalAmount),
     totalGap: createKrwCell(requirement === null ? null : gapToLowest, quoteText.formatGap),
     pricePerM2Gap: createKrwCell(requirement === null ? gapToLowest : null, quoteText.formatGap),
     deliveryDate: createDateCell(proposal.deliveryDate),

@@ -9,7 +9,7 @@ import type { Project } from '@/domain/project';
 import { selectProposals, type AssessedProposal } from '@/domain/quote-comparison';
 import { summarizeSelections, type Selections } from '@/domain/selections';
 
-import { buildExportCells, createKrwCell, createTextCell } from './export-cells';
+import { buildExportCells, createKrwCell, createTextCell, createTotalCell } from './export-cells';
 
 export interface ExportRequest {
   project: Pick<Project, 'title' | 'region' | 'areaText' | 'categories' | 'budgetMax'>;
@@ -76,15 +76,10 @@ function createEntries(label: string, cell: ExportCell | undefined): ExportEntry
 
 function buildTotals(t: TFunction, selections: Selections): ExportEntry[] {
   const { totalAmount, unpricedCount, budgetAmount, remainingAmount, isOverBudget } = selections;
-  const unpricedText = t('selections.unpriced', { count: unpricedCount });
-  const totalLabel = t('exports.column.totalAmount');
+  const unpricedText = unpricedCount === 0 ? '' : t('selections.unpriced', { count: unpricedCount });
   return [
-    ...(totalAmount === null
-      ? createEntries(totalLabel, createTextCell(unpricedText))
-      : createEntries(
-          unpricedCount === 0 ? totalLabel : `${totalLabel} · ${unpricedText}`,
-          createKrwCell(totalAmount),
-        )),
+    ...createEntries(t('exports.column.totalAmount'), createTotalCell(t, totalAmount)),
+    ...createEntries(t('exports.notInTotal'), createTextCell(unpricedText)),
     ...createEntries(t('projects.brief.budget'), createKrwCell(budgetAmount)),
     ...createEntries(
       t(isOverBudget ? 'selections.overBudget' : 'exports.remaining'),
@@ -138,6 +133,11 @@ function buildComparison(
   };
 }
 
+function getLowestColumn({ isLowest, requirement }: AssessedProposal): ExportColumnKey | null {
+  if (!isLowest) return null;
+  return requirement === null ? 'pricePerM2' : 'totalAmount';
+}
+
 function buildDetails(t: TFunction, { project, designerCompany, today }: ExportRequest): ExportEntry[] {
   const regionName = project.region === null ? '' : t(`catalog.region.${project.region}`);
   return [
@@ -165,7 +165,7 @@ export function buildExportTable(t: TFunction, request: ExportRequest): ExportTa
     columns: columnKeys.map((key) => ({ key, label: t(`exports.column.${key}`) })),
     rows: items.map((assessed) => ({
       imagePath: assessed.proposal.imagePaths[0] ?? null,
-      isLowest: includesPrices && assessed.isLowest,
+      lowestColumn: includesPrices ? getLowestColumn(assessed) : null,
       cells: pick(buildExportCells(t, assessed, cellOptions), columnKeys),
     })),
     totals,

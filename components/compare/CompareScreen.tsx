@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { LoadableView } from '@/components/data/LoadableView';
-import { ShareComparisonButton } from '@/components/exports/ShareComparisonButton';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ProjectGone } from '@/components/projects/ProjectGone';
@@ -50,10 +50,7 @@ export function CompareScreen(): ReactNode {
           caption={formatCaption()}
           right={
             columns.length > 0 && (
-              <ShareComparisonButton
-                projectId={projectId}
-                proposalIds={columns.map(({ proposal }) => proposal.id)}
-              />
+              <ExportButton projectId={projectId} proposalIds={columns.map(({ proposal }) => proposal.id)} />
             )
           }
         />

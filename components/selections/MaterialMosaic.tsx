@@ -1,5 +1,4 @@
 import { chunk } from 'es-toolkit';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -11,6 +10,7 @@ import { PhotoLabel } from '@/components/ui/PhotoLabel';
 import type { Proposal } from '@/domain/proposal';
 import { getThumbnailPath } from '@/domain/storage-paths';
 import { radius, spacing } from '@/theme/tokens';
+import { openProposal } from '@/utils/designer-routes';
 
 export const FEATURED_HEIGHT = 216;
 const ROW_HEIGHT = 92;
@@ -66,7 +66,7 @@ function MaterialTile({ proposal, isFeatured = false, style }: MaterialTileProps
     <ImageTouchable
       imagePath={imagePath}
       accessibilityLabel={t('selections.imageOf', { productName: proposal.productName })}
-      onPress={() => router.push(`/designer/proposals/${proposal.id}`)}
+      onPress={() => openProposal(proposal)}
       style={[styles.tile, style]}
     >
       {isFeatured && imagePath !== null ? (

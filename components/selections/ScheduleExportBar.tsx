@@ -7,6 +7,7 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { Button } from '@/components/ui/Button';
 import type { ExportFormat } from '@/domain/export-table';
 import type { AssessedProposal } from '@/domain/quote-comparison';
+import { hasAcceptedProposal } from '@/domain/selections';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 interface ScheduleExportBarProps {
@@ -19,7 +20,7 @@ export function ScheduleExportBar({ projectId, proposals }: ScheduleExportBarPro
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [requestedFormat, setRequestedFormat] = useState<ExportFormat | null>(null);
-  const hasSelections = proposals.some(({ proposal }) => proposal.status === 'accepted');
+  const hasSelections = hasAcceptedProposal(proposals);
   const offlineHint = isOffline ? t('exports.excelOffline') : null;
 
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import type { AssessedProposal } from '@/domain/quote-comparison';
 import type { OpenCategory } from '@/domain/selections';
 import { useQuoteText } from '@/hooks/useQuoteText';
 import { radius, spacing } from '@/theme/tokens';
+import { openProposal } from '@/utils/designer-routes';
 
 const THUMBNAIL_SIZE = 44;
 
@@ -35,7 +35,7 @@ export function AcceptedRow({ item }: { item: AssessedProposal }): ReactNode {
   return (
     <ImageTouchable
       imagePath={proposal.imagePaths[0] ?? null}
-      onPress={() => router.push(`/designer/proposals/${proposal.id}`)}
+      onPress={() => openProposal(proposal)}
       style={styles.row}
     >
       <ProposalThumbnail proposal={proposal} size={THUMBNAIL_SIZE} />

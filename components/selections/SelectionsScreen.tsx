@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { LoadableView } from '@/components/data/LoadableView';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ProjectGone } from '@/components/projects/ProjectGone';
 import type { Category } from '@/domain/catalog';
+import { hasAcceptedProposal } from '@/domain/selections';
 import { useProjectWithProposals } from '@/hooks/useProjectWithProposals';
 
 import { ScheduleExportBar } from './ScheduleExportBar';
@@ -27,7 +29,16 @@ export function SelectionsScreen(): ReactNode {
 
   return (
     <ScreenFrame
-      header={<ScreenHeader title={t('selections.title')} caption={data?.project.title} />}
+      header={
+        <ScreenHeader
+          title={t('selections.title')}
+          caption={data?.project.title}
+          right={
+            data &&
+            hasAcceptedProposal(data.proposals) && <ExportButton projectId={projectId} proposalIds={null} />
+          }
+        />
+      }
       banner={<ConnectionBanner loadable={loadable} />}
       footer={data && <ScheduleExportBar projectId={projectId} proposals={data.proposals} />}
     >

@@ -24,6 +24,7 @@ p { white-space: pre-line; }
 .strong { font-size: 9pt; font-weight: 700; }
 .muted { color: ${colors.textMuted}; font-size: 7.5pt; }
 .accent { color: ${colors.primary}; font-size: 7.5pt; font-weight: 700; }
+.remark { font-size: 7.5pt; font-weight: 700; }
 
 header { padding-bottom: 10pt; }
 h1 { color: ${colors.primary}; font-size: 10pt; letter-spacing: 0.04em; }
@@ -45,13 +46,12 @@ tbody th, tbody td { border-bottom: 0.5pt solid ${colors.border}; }
 .schedule thead th { font-size: 7.5pt; }
 .schedule td { padding-block: 4.5pt; }
 .schedule .index { width: 20pt; padding-right: 0; color: ${colors.textMuted}; }
-.schedule thead .index { color: inherit; }
+.schedule thead .index { color: ${colors.onPrimary}; }
 .schedule .picture { width: 58pt; }
 .schedule .image { height: 48pt; }
 .schedule .category { width: 70pt; }
-.schedule .quantity { width: 88pt; }
-.schedule .delivery { width: 80pt; }
-.schedule .amount { width: 86pt; text-align: right; }
+.schedule .quantity { width: 116pt; }
+.schedule .amount { width: 112pt; padding-left: 0; text-align: right; }
 .schedule.spacious .picture { width: 110pt; }
 .schedule.spacious .image { height: 100pt; }
 
@@ -59,11 +59,11 @@ tbody th, tbody td { border-bottom: 0.5pt solid ${colors.border}; }
 .comparison thead th { padding-block: 7pt; vertical-align: bottom; }
 .comparison thead .muted { color: ${colors.onHeroMuted}; font-weight: 400; }
 .comparison tbody th { color: ${colors.textMuted}; font-size: 7.5pt; font-weight: 400; }
-.comparison .image { max-width: 200pt; height: 100pt; }
+.comparison .image { max-width: 130pt; height: 100pt; }
 .comparison .totalAmount > * { background: ${colors.background}; vertical-align: middle; }
 .comparison .totalAmount td { font-size: 10.5pt; font-weight: 700; }
-.comparison .totalAmount .lowest { background: ${colors.primaryTint}; color: ${colors.primary}; }
-.comparison .remarks td { color: ${colors.primary}; font-weight: 700; }
+.comparison td.lowest { background: ${colors.primaryTint}; color: ${colors.primary}; font-weight: 700; }
+.comparison .remarks td { font-weight: 700; }
 
 footer { display: flex; align-items: flex-start; gap: 20pt; padding-top: 10pt; break-inside: avoid; }
 .notes { flex: 1; }

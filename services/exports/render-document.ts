@@ -16,14 +16,14 @@ export interface DocumentContext {
 
 interface Line {
   key: ExportColumnKey;
-  className?: 'strong' | 'muted' | 'accent';
+  className?: 'strong' | 'muted' | 'accent' | 'remark';
   /** Prints the column's label before the value. */
   hasLabel?: boolean;
 }
 
 /** The printed columns of a finish schedule. Each stacks several cells, and is printed when its first line is. */
 const SCHEDULE_GROUPS: readonly {
-  name: 'category' | 'product' | 'quantity' | 'delivery' | 'amount';
+  name: 'category' | 'product' | 'quantity' | 'amount';
   lines: readonly [Line, ...Line[]];
 }[] = [
   { name: 'category', lines: [{ key: 'category', className: 'strong' }, { key: 'location' }] },
@@ -36,17 +36,20 @@ const SCHEDULE_GROUPS: readonly {
       { key: 'chosenOption', className: 'accent', hasLabel: true },
     ],
   },
-  { name: 'quantity', lines: [{ key: 'quantity' }, { key: 'orderQuantity', className: 'muted' }] },
   {
-    name: 'delivery',
-    lines: [{ key: 'deliveryDate' }, { key: 'remarks', className: 'accent' }],
+    name: 'quantity',
+    lines: [
+      { key: 'quantity' },
+      { key: 'orderQuantity', className: 'muted', hasLabel: true },
+      { key: 'deliveryDate', className: 'muted', hasLabel: true },
+      { key: 'remarks', className: 'remark' },
+    ],
   },
   {
     name: 'amount',
     lines: [
       { key: 'totalAmount', className: 'strong' },
       { key: 'unitPrice', className: 'muted' },
-      { key: 'vatBasis', className: 'muted' },
       { key: 'deliveryFee', className: 'muted', hasLabel: true },
     ],
   },
@@ -56,13 +59,14 @@ const COMPARISON_HEADER_LINES: readonly Line[] = [
   { key: 'brand', className: 'muted' },
   { key: 'productName', className: 'strong' },
 ];
-/** These are in the header, or in the text of the quantities. */
+/** These are in the header, or in the text of another cell. */
 const COMPARISON_OMITTED_KEYS = new Set<ExportColumnKey>([
   'brand',
   'productName',
   'quantityUnit',
   'loss',
   'unit',
+  'vatBasis',
 ]);
 
 /** Every value of the table enters the HTML through this function or through `escape`. */
@@ -113,7 +117,7 @@ function renderComparison({ columns, rows }: ExportTable, context: DocumentConte
     .map(({ key, label }) => {
       const cells = rows.map(
         (row) =>
-          `<td${row.isLowest ? ' class="lowest"' : ''}>${renderLines(row, [{ key }], context) || '–'}</td>`,
+          `<td${row.lowestColumn === key ? ' class="lowest"' : ''}>${renderLines(row, [{ key }], context) || '–'}</td>`,
       );
       return `<tr class="${key}"><th>${escape(label)}</th>${cells.join('')}</tr>`;
     });

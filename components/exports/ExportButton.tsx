@@ -5,19 +5,20 @@ import { IconButton } from '@/components/ui/IconButton';
 
 import { ExportSheet } from './ExportSheet';
 
-interface ShareComparisonButtonProps {
+interface ExportButtonProps {
   projectId: string;
-  proposalIds: readonly string[];
+  /** The proposals to compare, or `null` for the finish schedule. */
+  proposalIds: readonly string[] | null;
 }
 
-export function ShareComparisonButton(props: ShareComparisonButtonProps): ReactNode {
+export function ExportButton(props: ExportButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <IconButton
         icon="share-outline"
-        label={t('exports.shareComparison')}
+        label={t(props.proposalIds === null ? 'exports.shareSchedule' : 'exports.shareComparison')}
         onPress={() => setIsSheetVisible(true)}
       />
       <ExportSheet {...props} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
