@@ -44,29 +44,29 @@ const projectArbitrary = fc
   }));
 
 function assertProperty(check: (proposals: Proposal[], project: AssessedProject) => void) {
-  fc.assert(fc.property(proposalsArbitrary, projectArbitrary, check), RUN_OPTIONS);
+  return fc.assert(fc.property(proposalsArbitrary, projectArbitrary, check), RUN_OPTIONS);
 }
 
 function assessById(proposals: Proposal[], project: AssessedProject) {
   return keyBy(assessProposals(proposals, project, TODAY), ({ proposal }) => proposal.id);
 }
 
-test('the order of the proposals changes no assessment', () => {
-  assertProperty((proposals, project) => {
+test('the order of the proposals changes no assessment', async () => {
+  await assertProperty((proposals, project) => {
     expect(assessById([...proposals].reverse(), project)).toEqual(assessById(proposals, project));
   });
 });
 
-test('proposals of another category change no assessment', () => {
-  assertProperty((proposals, project) => {
+test('proposals of another category change no assessment', async () => {
+  await assertProperty((proposals, project) => {
     const tiles = proposals.filter(({ category }) => category === 'tile');
 
     expect(assessById(proposals, project)).toMatchObject(assessById(tiles, project));
   });
 });
 
-test('the lowest is never incomparable, expired, or without a fee beside a quote that states one', () => {
-  assertProperty((proposals, project) => {
+test('the lowest is never incomparable, expired, or without a fee beside a quote that states one', async () => {
+  await assertProperty((proposals, project) => {
     const wronglyLowest = assessProposals(proposals, project, TODAY).filter(
       ({ proposal, isLowest, comparableCost }) => {
         const isFeeStatedByAnother = proposals.some(
@@ -81,8 +81,8 @@ test('the lowest is never incomparable, expired, or without a fee beside a quote
   });
 });
 
-test('a valid quote with a stated fee never costs less than the lowest', () => {
-  assertProperty((proposals, project) => {
+test('a valid quote with a stated fee never costs less than the lowest', async () => {
+  await assertProperty((proposals, project) => {
     const cheaperQuotes = assessProposals(proposals, project, TODAY).filter(
       ({ proposal, isExpired, gapToLowest }) =>
         !isExpired && proposal.deliveryFee !== null && gapToLowest !== null && gapToLowest <= 0,
@@ -92,8 +92,8 @@ test('a valid quote with a stated fee never costs less than the lowest', () => {
   });
 });
 
-test('a cost minus its gap is the cost of the lowest in its category', () => {
-  assertProperty((proposals, project) => {
+test('a cost minus its gap is the cost of the lowest in its category', async () => {
+  await assertProperty((proposals, project) => {
     const assessed = assessProposals(proposals, project, TODAY);
 
     for (const { proposal, comparableCost, gapToLowest } of assessed) {
@@ -106,16 +106,16 @@ test('a cost minus its gap is the cost of the lowest in its category', () => {
   });
 });
 
-test.each(PROPOSAL_SORTS)('sorting by %s gives one order, whatever the order of the input', (sort) => {
-  assertProperty((proposals, project) => {
+test.each(PROPOSAL_SORTS)('sorting by %s gives one order, whatever the order of the input', async (sort) => {
+  await assertProperty((proposals, project) => {
     const assessed = assessProposals(proposals, project, TODAY);
 
     expect(sortProposals([...assessed].reverse(), sort)).toEqual(sortProposals(assessed, sort));
   });
 });
 
-test('within a category, comparable costs rise and unknown costs come last', () => {
-  assertProperty((proposals, project) => {
+test('within a category, comparable costs rise and unknown costs come last', async () => {
+  await assertProperty((proposals, project) => {
     const tileCosts = sortProposals(assessProposals(proposals, project, TODAY), 'comparableCost')
       .filter(({ proposal }) => proposal.category === 'tile')
       .map(({ comparableCost }) => comparableCost ?? Number.MAX_VALUE);

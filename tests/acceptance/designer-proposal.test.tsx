@@ -74,6 +74,18 @@ describe('after a block', () => {
   });
 });
 
+test('a proposal that is opened offline becomes viewed on reconnecting', async () => {
+  const { id, project } = await createProposal(server);
+  const app = await renderProjectDetail(project);
+  await screen.findByText('Terrazzo 600');
+  await app.goOffline();
+  await pressText('Terrazzo 600');
+
+  await app.goOnline();
+
+  await waitFor(async () => expect(await getProposal(server, id)).toMatchObject({ status: 'viewed' }));
+});
+
 test('the Block confirmation names an accepted proposal in another project', async () => {
   const accepted = await createProposal(server);
   await acceptAsDesigner(accepted);

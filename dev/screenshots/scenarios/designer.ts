@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { PRODUCTS } from '../../seed/data/products';
 import { SEED_COMPARED_PROPOSAL_IDS, SEED_PROJECT_IDS, SEED_PROPOSAL_IDS } from '../../seed/seed-ids';
 import type { AppDriver } from '../app-driver';
 import { withGenericStates, type Scenario } from '../scenario';
@@ -25,9 +26,9 @@ async function selectTwoTiles(app: AppDriver): Promise<void> {
   await app.page.getByRole('radio', { name: app.t('catalog.category.tile') }).click();
   await app.press(app.t('proposals.sorts.newest'));
   await app.press(app.t('proposals.sorts.comparableCost'));
-  const checkboxes = app.page.getByRole('checkbox', { name: 'to compare' });
-  await checkboxes.nth(0).click();
-  await checkboxes.nth(1).click();
+  for (const { name } of [PRODUCTS['celadon-tile'], PRODUCTS.terrazzo]) {
+    await app.press(app.t('proposals.select', { product: name }));
+  }
   await app.scrollBy(-1000);
 }
 
