@@ -26,12 +26,16 @@ export function getFeedRegionChunks(rep: FeedRep, filter: FeedFilter): Region[][
   return [rep.regions, difference(REGIONS, rep.regions)].flatMap((regions) => chunk(regions, chunkSize));
 }
 
+export function isInRepRegions({ region }: Pick<Project, 'region'>, rep: FeedRep): boolean {
+  return region !== null && rep.regions.includes(region);
+}
+
 /** The rep's own regions first, and within each part the newest first. */
 export function rankFeedEntries(entries: readonly FeedIndexEntry[], rep: FeedRep): FeedIndexEntry[] {
   // An entry whose region has just changed can be in the results of two queries.
   return orderBy(
     uniqBy(entries, (entry) => entry.id),
-    [(entry) => rep.regions.includes(entry.region), 'publishedAt', 'id'],
+    [(entry) => isInRepRegions(entry, rep), 'publishedAt', 'id'],
     ['desc', 'desc', 'desc'],
   );
 }

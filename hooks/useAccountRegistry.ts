@@ -4,13 +4,15 @@ import { useStore } from 'zustand';
 import { useBindings } from '@/contexts/BindingsContext';
 import { useStores } from '@/contexts/StoresContext';
 import { subscribeToLogin } from '@/repositories/auth';
+import { EXPORT_DIRECTORY } from '@/services/exports/export-files';
 import { reconnectFirestore } from '@/services/firebase/reconnect';
+import { PDF_DIRECTORY } from '@/services/media-files';
 import { SubscriptionRegistry } from '@/services/subscriptions/subscription-registry';
 import type { Account } from '@/stores/session-store';
 
 /** Follows the login and the network, and gives each account its own subscriptions and mirror. */
 export function useAccountRegistry(): { account: Account | null; registry: SubscriptionRegistry } {
-  const { firebase, networkMonitor } = useBindings();
+  const { firebase, fileStorage, networkMonitor } = useBindings();
   const { session, network } = useStores();
   const account = useStore(session, (state) => state.account);
   const userId = account?.userId;
@@ -24,9 +26,10 @@ export function useAccountRegistry(): { account: Account | null; registry: Subsc
       subscribeToLogin(firebase, (login) => {
         if (login?.userId === userId) return;
         void registry.mirror.close();
+        void Promise.allSettled([PDF_DIRECTORY, EXPORT_DIRECTORY].map((key) => fileStorage.remove(key)));
         session.setState({ account: login });
       }),
-    [firebase, registry, session, userId],
+    [firebase, fileStorage, registry, session, userId],
   );
 
   useEffect(

@@ -8,7 +8,7 @@ import { createBlocksSource } from '@/repositories/blocks';
 import { createProjectStatsSource } from '@/repositories/project-stats';
 import { createProjectSource } from '@/repositories/projects';
 
-import { withData, type Loadable } from './loadable';
+import { createReadyLoadable, withData, type Loadable } from './loadable';
 import { useSubscription } from './useSubscription';
 
 /** While `hasStats` is false, the counts are unknown and read as zero. */
@@ -44,6 +44,6 @@ export function useRepProject(projectId: string | null): Loadable<RepProject | n
   );
 
   const isRefused = project.status === 'error' && project.errorCode === 'forbidden';
-  if (!isIdValid || isRefused) return { ...project, status: 'ready', data: null };
+  if (!isIdValid || isRefused) return createReadyLoadable(null);
   return withData(project, visibleProject);
 }

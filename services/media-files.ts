@@ -4,7 +4,8 @@ import type { AppBindings, FileStorage } from './bindings';
 import { getImageUri } from './media-uri';
 
 const IMAGE_DIRECTORY = 'saving-images/';
-const PDF_DIRECTORY = 'opened-pdf/';
+/** Holds the latest PDF only. It outlives the call, because the phone's viewer reads it later. */
+export const PDF_DIRECTORY = 'opened-pdf/';
 /** File systems allow 255 bytes a name, and one character takes up to 4. */
 const MAX_BASE_NAME_LENGTH = 60;
 

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
-import { LoadableView } from '@/components/data/LoadableView';
+import { DetailPlaceholder } from '@/components/data/DetailPlaceholder';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailFrame } from '@/components/layout/DetailFrame';
 import { Button } from '@/components/ui/Button';
-import { DetailSkeleton } from '@/components/ui/ContentSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { Brand } from '@/domain/brand';
@@ -21,29 +20,29 @@ export function BrandScreen({ brandId }: { brandId: string }): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const brands = useBrands();
-  const loadable = withData(brands, brands.data?.find(({ id }) => id === brandId) ?? null);
+  const brand = brands.data?.find(({ id }) => id === brandId);
 
+  if (brand === undefined)
+    return (
+      <DetailPlaceholder
+        loadable={withData(brands, null)}
+        unavailable={
+          <EmptyState
+            icon="grid-outline"
+            tone="neutral"
+            title={t('brands.gone.title')}
+            action={{ label: t('brands.gone.action'), onPress: navigateBack }}
+          />
+        }
+      />
+    );
   return (
     <DetailFrame
-      title={loadable.data?.name}
-      banner={<ConnectionBanner loadable={loadable} />}
-      footer={role === 'rep' && loadable.data && <BrandLinkBar brand={loadable.data} />}
+      title={brand.name}
+      banner={<ConnectionBanner loadable={brands} />}
+      footer={role === 'rep' && <BrandLinkBar brand={brand} />}
     >
-      {(scrollProps) => (
-        <LoadableView
-          loadable={loadable}
-          skeleton={<DetailSkeleton />}
-          unavailable={
-            <EmptyState
-              icon="grid-outline"
-              title={t('brands.gone.title')}
-              action={{ label: t('brands.gone.action'), onPress: navigateBack }}
-            />
-          }
-        >
-          {(brand) => <BrandDetails brand={brand} scrollProps={scrollProps} />}
-        </LoadableView>
-      )}
+      {(scrollProps) => <BrandDetails brand={brand} scrollProps={scrollProps} />}
     </DetailFrame>
   );
 }

@@ -1,21 +1,20 @@
 import { partition } from 'es-toolkit';
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ImageTouchable } from '@/components/media/ImageTouchable';
-import { StoredImage } from '@/components/media/StoredImage';
+import { ProjectCover } from '@/components/projects/ProjectCover';
 import { ProjectMeta } from '@/components/projects/ProjectMeta';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { PhotoLabel } from '@/components/ui/PhotoLabel';
 import { Tag } from '@/components/ui/Tag';
 import { Typography } from '@/components/ui/Typography';
-import { SWATCHES } from '@/constants/swatches';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { Category } from '@/domain/catalog';
+import { isInRepRegions } from '@/domain/feed';
 import { getRequirement, type Project } from '@/domain/project';
 import { getFullImagePath } from '@/domain/storage-paths';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -53,17 +52,9 @@ export const FeedCard = memo(function FeedCard({ project, proposalCount }: FeedC
     >
       <Card variant="photo">
         <View>
-          <StoredImage
-            path={project.coverPath}
-            fallback={
-              <Image source={SWATCHES[ownCategories[0] ?? 'other']} style={StyleSheet.absoluteFill} />
-            }
-            style={styles.cover}
-          />
+          <ProjectCover project={project} style={styles.cover} />
           <View style={styles.badges}>
-            {rep.regions.some((region) => region === project.region) && (
-              <Badge tone="points" label={t('feed.yourRegion')} />
-            )}
+            {isInRepRegions(project, rep) && <Badge tone="points" label={t('feed.yourRegion')} />}
             {proposalCount > 0 && <Badge label={t('feed.answered', { count: proposalCount })} />}
           </View>
           <PhotoLabel icon="images-outline" label={String(project.mediaCount)} style={styles.mediaCount} />

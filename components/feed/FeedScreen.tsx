@@ -12,7 +12,7 @@ import { PhotoCardSkeleton } from '@/components/ui/ContentSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import type { FeedFilter } from '@/domain/feed';
+import { isInRepRegions, type FeedFilter } from '@/domain/feed';
 import type { Project } from '@/domain/project';
 import { useProjectFeed } from '@/hooks/useProjectFeed';
 import { useSentProposals } from '@/hooks/useSentProposals';
@@ -21,6 +21,7 @@ import { spacing } from '@/theme/tokens';
 import { FeedCard } from './FeedCard';
 import { FeedFilters } from './FeedFilters';
 
+const MAX_NAMED_REGION_COUNT = 3;
 const NO_FILTER: FeedFilter = { category: null, region: null };
 
 export function FeedScreen(): ReactNode {
@@ -41,18 +42,14 @@ export function FeedScreen(): ReactNode {
     [proposals],
   );
 
-  function isInOwnRegion(project: Project): boolean {
-    return rep.regions.some((region) => region === project.region);
-  }
-
   function renderSectionHeader(project: Project, index: number): ReactNode {
     const previousProject = feed.data?.[index - 1];
-    if (previousProject && isInOwnRegion(previousProject) === isInOwnRegion(project)) return null;
-    if (!isInOwnRegion(project))
+    if (previousProject && isInRepRegions(previousProject, rep) === isInRepRegions(project, rep)) return null;
+    if (!isInRepRegions(project, rep))
       return <SectionHeader title={t('feed.otherRegions')} style={styles.sectionHeader} />;
     const regions = filter.region === null ? rep.regions : [filter.region];
     const caption =
-      regions.length > 3
+      regions.length > MAX_NAMED_REGION_COUNT
         ? t('feed.regionCount', { count: regions.length })
         : regions.map((region) => t(`catalog.region.${region}`)).join(', ');
     return <SectionHeader title={t('feed.ownRegions')} caption={caption} style={styles.sectionHeader} />;

@@ -16,8 +16,8 @@ import { formatCarouselPosition, type CarouselItem } from './carousel-item';
 import { SaveImageSheet } from './SaveImageSheet';
 import { StoredImage } from './StoredImage';
 
-/** Enough to show a 2048 px panorama above its own resolution. */
-const MAX_SCALE = 8;
+/** Shows a 2048 px image, such as a panorama, at about one pixel a point. A double tap zooms to it. */
+const MAX_SCALE = 5;
 
 interface ImageViewerProps {
   images: CarouselItem[];
@@ -93,7 +93,7 @@ function ViewerContent({
             isDisabled={index === 0}
             onPress={() => showImage(index - 1)}
           />
-          <PhotoLabel label={formatCarouselPosition(images, index)} />
+          <PhotoLabel label={formatCarouselPosition(images, index)} style={styles.position} />
           <IconButton
             icon="chevron-forward"
             variant="floating"
@@ -126,6 +126,7 @@ function FittedImage({ image }: { image: CarouselItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  position: { flexShrink: 1, marginHorizontal: spacing.sm },
   bar: {
     position: 'absolute',
     left: spacing.lg,

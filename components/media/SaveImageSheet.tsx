@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ActionSheet } from '@/components/ui/ActionSheet';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
 import { useSaveImage } from '@/hooks/useSaveImage';
+import { radius } from '@/theme/tokens';
+
+import { StoredImage } from './StoredImage';
 
 interface SaveImageSheetProps {
   /** The sheet is open while there is a path. */
@@ -16,13 +21,26 @@ export function SaveImageSheet({ path, onClose }: SaveImageSheetProps): ReactNod
   if (path === null) return null;
 
   return (
-    <ActionSheet
+    <BottomSheet
       isVisible
-      title={t('viewer.image')}
+      title={t('viewer.saveTitle')}
       onClose={onClose}
-      actions={[
-        { icon: 'download-outline', label: t('viewer.saveToPhotos'), onPress: () => saveImage.run(path) },
-      ]}
-    />
+      footer={
+        <Button
+          icon="download-outline"
+          label={t('viewer.saveToPhotos')}
+          onPress={() => {
+            onClose();
+            saveImage.run(path);
+          }}
+        />
+      }
+    >
+      <StoredImage path={path} style={styles.preview} />
+    </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { height: 180, borderRadius: radius.lg },
+});

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -70,7 +71,7 @@ export function MyProposalsScreen(): ReactNode {
           ) : null
         }
         skeleton={<RowSkeleton />}
-        empty={<NoProposalsState stage={selectedStage} />}
+        empty={<NoProposalsState stage={selectedStage} onBrowse={() => router.navigate('/rep/feed')} />}
       />
     </ScreenFrame>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -53,7 +54,7 @@ export function RepHistoryScreen(): ReactNode {
         ListHeaderComponent={<SegmentedControl options={options} value={tab} onChange={setTab} />}
         ListHeaderComponentStyle={styles.tabs}
         skeleton={<RowSkeleton />}
-        empty={<NoProposalsState stage={tab} />}
+        empty={<NoProposalsState stage={tab} onBrowse={() => router.dismissTo('/rep/feed')} />}
       />
     </ScreenFrame>
   );

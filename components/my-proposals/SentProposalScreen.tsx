@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
-import { LoadableView } from '@/components/data/LoadableView';
+import { DetailPlaceholder } from '@/components/data/DetailPlaceholder';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailFrame } from '@/components/layout/DetailFrame';
 import { DetailHeader } from '@/components/layout/DetailHeader';
@@ -14,7 +14,6 @@ import { ProposalHeading } from '@/components/proposals/ProposalHeading';
 import { QuoteBreakdown } from '@/components/quotes/QuoteBreakdown';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DetailSkeleton } from '@/components/ui/ContentSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { getRequirement } from '@/domain/project';
@@ -39,31 +38,32 @@ const BADGE_APPEARANCES = {
 export function SentProposalScreen({ proposalId }: { proposalId: string }): ReactNode {
   const { t } = useTranslation();
   const loadable = useSentProposal(proposalId);
+  const proposal = loadable.data;
 
+  if (!proposal)
+    return (
+      <DetailPlaceholder
+        loadable={loadable}
+        unavailable={
+          <EmptyState
+            icon="document-outline"
+            tone="neutral"
+            title={t('proposals.gone.title')}
+            action={{ label: t('myProposals.title'), onPress: () => router.dismissTo('/rep/proposals') }}
+          />
+        }
+      />
+    );
   return (
     <DetailFrame
-      title={loadable.data?.productName}
+      title={proposal.productName}
       banner={<ConnectionBanner loadable={loadable} />}
-      footer={loadable.data?.status === 'sent' && <WithdrawBar proposal={loadable.data} />}
+      footer={proposal.status === 'sent' && <WithdrawBar proposal={proposal} />}
     >
       {(scrollProps) => (
-        <LoadableView
-          loadable={loadable}
-          skeleton={<DetailSkeleton />}
-          unavailable={
-            <EmptyState
-              icon="document-text-outline"
-              title={t('errors.proposal-unavailable')}
-              action={{ label: t('myProposals.title'), onPress: () => router.dismissTo('/rep/proposals') }}
-            />
-          }
-        >
-          {(proposal) => (
-            <ScrollView {...scrollProps}>
-              <SentProposalDetails proposal={proposal} />
-            </ScrollView>
-          )}
-        </LoadableView>
+        <ScrollView {...scrollProps}>
+          <SentProposalDetails proposal={proposal} />
+        </ScrollView>
       )}
     </DetailFrame>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
-import { LoadableView } from '@/components/data/LoadableView';
+import { DetailPlaceholder } from '@/components/data/DetailPlaceholder';
 import { DetailFrame } from '@/components/layout/DetailFrame';
 import { DetailHeader } from '@/components/layout/DetailHeader';
 import { ProjectCarousel } from '@/components/media/ProjectCarousel';
@@ -13,7 +13,6 @@ import { ProjectBrief } from '@/components/projects/ProjectBrief';
 import { ProjectMeta } from '@/components/projects/ProjectMeta';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { Button } from '@/components/ui/Button';
-import { DetailSkeleton } from '@/components/ui/ContentSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MetaItem } from '@/components/ui/MetaItem';
 import { Notice } from '@/components/ui/Notice';
@@ -33,32 +32,33 @@ import { WriteProposalBar } from './WriteProposalBar';
 export function RepProjectScreen({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
   const loadable = useRepProject(projectId);
+  const project = loadable.data;
 
+  if (!project)
+    return (
+      <DetailPlaceholder
+        loadable={loadable}
+        unavailable={
+          <EmptyState
+            icon="lock-closed-outline"
+            tone="neutral"
+            title={t('feed.project.gone.title')}
+            message={t('feed.project.gone.message')}
+            action={{ label: t('feed.browse'), onPress: () => router.dismissTo('/rep/feed') }}
+          />
+        }
+      />
+    );
   return (
     <DetailFrame
-      title={loadable.data?.title}
+      title={project.title}
       banner={<ConnectionBanner loadable={loadable} />}
-      footer={loadable.data && <WriteProposalBar projectId={projectId} />}
+      footer={<WriteProposalBar projectId={projectId} />}
     >
       {(scrollProps) => (
-        <LoadableView
-          loadable={loadable}
-          skeleton={<DetailSkeleton />}
-          unavailable={
-            <EmptyState
-              icon="lock-closed-outline"
-              title={t('feed.project.gone.title')}
-              message={t('feed.project.gone.message')}
-              action={{ label: t('feed.browse'), onPress: () => router.dismissTo('/rep/feed') }}
-            />
-          }
-        >
-          {(project) => (
-            <ScrollView {...scrollProps}>
-              <RepProjectDetails project={project} />
-            </ScrollView>
-          )}
-        </LoadableView>
+        <ScrollView {...scrollProps}>
+          <RepProjectDetails project={project} />
+        </ScrollView>
       )}
     </DetailFrame>
   );

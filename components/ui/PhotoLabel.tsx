@@ -18,7 +18,14 @@ export function PhotoLabel({ label, icon, style }: PhotoLabelProps): ReactNode {
   return (
     <View style={[styles.pill, { backgroundColor: colors.photoScrim }, style]}>
       {icon && <Icon name={icon} size={14} tone="onPhoto" />}
-      <Typography variant="captionStrong" tone="onPhoto" isTabular>
+      <Typography
+        variant="captionStrong"
+        tone="onPhoto"
+        isTabular
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.text}
+      >
         {label}
       </Typography>
     </View>
@@ -26,6 +33,7 @@ export function PhotoLabel({ label, icon, style }: PhotoLabelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

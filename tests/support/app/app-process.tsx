@@ -18,7 +18,7 @@ const routes = getMockContext('app');
 for (const routeFile of routes.keys()) routes(routeFile);
 
 /** One run of the app on `device`: a Firebase app of its own, connected through proxies, and its React tree. */
-export async function startAppProcess(device: TestDevice) {
+export async function startAppProcess(device: TestDevice, projectId?: string) {
   const proxies = {
     auth: new ConnectionProxy(getPort('auth')),
     firestore: new ConnectionProxy(getPort('firestore')),
@@ -32,7 +32,7 @@ export async function startAppProcess(device: TestDevice) {
   const unsubscribeFromNetwork = device.networkMonitor.subscribe((isConnected) => {
     for (const proxy of Object.values(proxies)) proxy.setConnected(isConnected);
   });
-  const firebase = createEmulatorClient({ host: LOOPBACK_HOST, ports }, createDevicePersistence());
+  const firebase = createEmulatorClient({ host: LOOPBACK_HOST, ports, projectId }, createDevicePersistence());
 
   return {
     firebase,

@@ -10,6 +10,9 @@ export class ConnectionProxy {
   /** A request that contains this text turns `shouldDropResponses` on. */
   dropTrigger: string | null = null;
 
+  /** What the emulator has sent, with one item for each connection. */
+  readonly responseTexts: string[] = [];
+
   private isConnected = true;
   private readonly sockets = new Set<Socket>();
   private readonly server = createServer({ noDelay: true }, (client) => this.forwardConnection(client));
@@ -53,7 +56,9 @@ export class ConnectionProxy {
       if (this.dropTrigger !== null && chunk.includes(this.dropTrigger)) this.shouldDropResponses = true;
     });
     client.pipe(emulator);
+    const connectionIndex = this.responseTexts.push('') - 1;
     emulator.on('data', (chunk) => {
+      this.responseTexts[connectionIndex] = `${this.responseTexts[connectionIndex] ?? ''}${chunk.toString()}`;
       if (!this.shouldDropResponses) client.write(chunk);
     });
     emulator.on('end', () => client.end());

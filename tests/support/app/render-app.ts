@@ -24,6 +24,8 @@ interface RenderAppOptions extends LaunchOptions {
   preferences?: Partial<Preferences>;
   /** Pass a device from `createTestDevice` to configure its fakes before the app starts. */
   device?: TestDevice;
+  /** The Firestore project, for data from `createBulkDataServer`. Only the default one has functions. */
+  projectId?: string;
 }
 
 let runningProcess: AppProcess | undefined;
@@ -83,12 +85,13 @@ export async function renderApp({
   account,
   preferences = {},
   device = createTestDevice(),
+  projectId,
   ...launchOptions
 }: RenderAppOptions = {}) {
   await stopApp();
   await AsyncStorage.clear();
   await storePreferences(preferences);
-  runningProcess = await startAppProcess(device);
+  runningProcess = await startAppProcess(device, projectId);
   if (account) await storeLogin(account);
   await launchApp(device, launchOptions);
 
@@ -119,10 +122,20 @@ export async function renderApp({
       getRunningProcess().proxies[server].dropTrigger = requestText;
     },
 
+    /** How many documents of `collectionName` Firestore has sent over the wire since the app started. */
+    countDocumentReads(collectionName: string) {
+      const documentPattern = new RegExp(`"name":\\s*"[^"]+/documents/${collectionName}/`, 'g');
+      // A size line of HTTP's chunked encoding can fall inside a document's name.
+      const responseText = getRunningProcess()
+        .proxies.firestore.responseTexts.join()
+        .replace(/\r\n[0-9a-f]+\r\n/gi, '');
+      return [...responseText.matchAll(documentPattern)].length;
+    },
+
     /** Kills the app and starts it again with the same AsyncStorage, files and fakes. */
     async restartApp(options: LaunchOptions = {}) {
       await killApp();
-      runningProcess = await startAppProcess(device);
+      runningProcess = await startAppProcess(device, projectId);
       await launchApp(device, options);
     },
   };

@@ -29,3 +29,14 @@ export async function pickDate(label: string | RegExp, date: CalendarDate) {
 export async function waitUntilTextIsGone(text: string | RegExp) {
   await waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
 }
+
+/** Scrolls the list with the test id `testId` to `offset`. Every row of a FlashList is 100 high in Jest. */
+export async function scrollList(testId: string, offset: number) {
+  await fireEvent.scroll(screen.getByTestId(testId), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 400, height: offset + 900 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+}

@@ -1,0 +1,22 @@
+import { withGenericStates, type Scenario } from '../scenario';
+
+const wallet = { screen: 'wallet', account: 'rep', path: '/rep/wallet' };
+const packages = { screen: 'recharge', account: 'rep-empty', path: '/rep/recharge' };
+const transfer = { screen: 'recharge-transfer', account: 'rep', path: '/rep/recharge' };
+
+export const scenarios: Scenario[] = [
+  ...withGenericStates(wallet),
+  { ...wallet, state: 'empty', account: 'rep-empty' },
+  { ...wallet, state: 'scrolled', steps: (app) => app.scrollBy(2000) },
+
+  ...withGenericStates(packages),
+  {
+    ...packages,
+    state: 'empty',
+    prepare: (firestore) => firestore.doc('settings/marketplace').update({ rechargePackages: [] }),
+  },
+
+  { ...transfer, state: 'content' },
+  { ...transfer, state: 'offline' },
+  { ...transfer, state: 'cancel-dialog', steps: (app) => app.press(app.t('wallet.cancel.action')) },
+];

@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+import { sortBy } from 'es-toolkit';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import type { TestInstance } from 'test-renderer';
+
+function getRowOffset(element: TestInstance | null): number {
+  if (element === null) return 0;
+  const style = StyleSheet.flatten(element.props.style as ViewStyle | undefined);
+  return style?.position === 'absolute' && typeof style.top === 'number'
+    ? style.top
+    : getRowOffset(element.parent);
+}
+
+/** The matching texts of a FlashList from top to bottom. It recycles rows, so their order in the tree differs. */
+export function getListTexts(pattern: RegExp) {
+  return sortBy(screen.queryAllByText(pattern), [getRowOffset]).map(({ children }) => children[0]);
+}
