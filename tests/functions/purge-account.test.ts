@@ -5,6 +5,7 @@ import { handleBlockChange } from '@/functions/src/blocks/handle-block-change';
 import { setBlock } from '@/functions/src/blocks/set-block';
 import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
 import { closeProject } from '@/functions/src/projects/close-project';
+import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
 import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
 import { createReport } from '@/functions/src/reports/create-report';
 import { requestRecharge } from '@/functions/src/wallet/recharge-requests';
@@ -146,6 +147,16 @@ describe('purgeAccount of a designer', () => {
     expect(await findCollectionsContaining(project.id)).toEqual(['notifications', 'proposals', 'reports']);
   });
 
+  test('removes the title from the inbox of a rep who did not propose', async () => {
+    await createRep(server);
+    const project = await createOpenProject(server, { title: 'PRIVATE residence' });
+    await handleProjectChange(server, project.id);
+
+    await deleteAndPurge(project.designer);
+
+    expect(await findCollectionsContaining('PRIVATE')).toEqual([]);
+  });
+
   test('refunds a recent proposal on an open project', async () => {
     const { designer, rep } = await createProposal(server);
 
@@ -191,6 +202,28 @@ describe('purgeAccount of a rep', () => {
 
     const personalValues = ['PRIVATE', rep.email, '+821020000000', 'image.jpg'];
     expect(await Promise.all(personalValues.map(findCollectionsContaining))).toEqual([[], [], [], []]);
+  });
+
+  test('masks the contact details that they typed into a quote', async () => {
+    const { id, rep, designer } = await createProposal(server, {
+      spec: '600×600, catalog from park@example.com',
+      deliveryTerms: '현장 도착도, 문의 010-2000-0000',
+      options: ['무광 (02-2000-0000)'],
+    });
+    await designer.call(acceptProposal, {
+      proposalId: id,
+      acceptedOption: '무광 (02-2000-0000)',
+      replacedProposalId: null,
+    });
+
+    await deleteAndPurge(rep);
+
+    expect(await getProposal(server, id)).toMatchObject({
+      spec: '600×600, catalog from •••',
+      deliveryTerms: '현장 도착도, 문의 •••',
+      options: ['무광 (•••)'],
+      acceptedOption: '무광 (•••)',
+    });
   });
 
   test('keeps the quote for the designer', async () => {

@@ -7,22 +7,14 @@ import { readDocument, readPages } from '../core/reads';
 import { cancelProjectWithRefunds } from '../projects/close-project';
 import { getReports } from '../reports/reports';
 import { rejectPendingRecharges } from '../wallet/recharge-requests';
+import { anonymizeProposals } from './anonymize-proposals';
 import { SUSPENSIONS } from './apply-suspension';
 import { findAuthUser, ignoreMissingAuthUser } from './auth-users';
 import { ACCOUNT_DELETIONS, beginAccountDeletion } from './delete-account';
 import { getSignInCodes } from './sign-in-codes';
 
-const ANONYMOUS_PROPOSAL_FIELDS = {
-  repName: '',
-  repCompany: '',
-  repEmail: null,
-  repPhone: null,
-  message: '',
-  imagePaths: [],
-};
-
 async function deleteProjects(context: ServerContext, designerId: string): Promise<void> {
-  const { projects, projectStats, proposalQuotas, media } = context.collections;
+  const { projects, projectStats, proposalQuotas, media, notifications } = context.collections;
   const ownProjects = projects.where('designerId', '==', designerId);
 
   const publishedIds: string[] = [];
@@ -32,8 +24,13 @@ async function deleteProjects(context: ServerContext, designerId: string): Promi
   // A refund needs its project, so every refund is paid before anything is deleted.
   for (const projectId of publishedIds) await cancelProjectWithRefunds(context, projectId);
 
-  for (const projectId of publishedIds)
+  for (const projectId of publishedIds) {
     await deleteMatches(proposalQuotas.where('projectId', '==', projectId));
+    // The announcement holds the title, and is in the inbox of every matching rep.
+    await deleteMatches(
+      notifications.where('refId', '==', projectId).where('event', '==', 'project_published'),
+    );
+  }
   await deleteMatches(media.where('designerId', '==', designerId));
   await deleteMatches(projectStats.where('designerId', '==', designerId));
   await deleteMatches(ownProjects);
@@ -41,12 +38,12 @@ async function deleteProjects(context: ServerContext, designerId: string): Promi
 
 /** The wallet and the ledger remain as payment records. */
 async function anonymizeRepData(context: ServerContext, repId: string): Promise<void> {
-  const { proposals, ledger, notifications } = context.collections;
+  const { ledger, notifications } = context.collections;
   await rejectPendingRecharges(context, repId);
   await updateMatches(ledger.where('repId', '==', repId).where('type', '==', 'recharge'), {
     repCompany: null,
   });
-  await updateMatches(proposals.where('repId', '==', repId), ANONYMOUS_PROPOSAL_FIELDS);
+  await anonymizeProposals(context, repId);
   await updateMatches(notifications.where('actorId', '==', repId), { 'textParameters.repCompany': '' });
 }
 
