@@ -57,8 +57,8 @@ test.each(['1억 2천', '1억 2000', '1억5', '3만5', '3천5', '3천5만'])(
   },
 );
 
-test('parseKrwAmount reads back every amount that formatKrw writes', () => {
-  fc.assert(
+test('parseKrwAmount reads back every amount that formatKrw writes', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: 100_000_000_000 }), (amount) => {
       expect(parseKrwAmount(formatKrw(amount))).toBe(amount);
     }),

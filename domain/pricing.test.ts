@@ -104,8 +104,8 @@ describe('for any quote', () => {
     .map(buildPricing);
   const hundredths = fc.integer({ min: 1, max: 10_000_000 });
 
-  test('the net amount and VAT add up to the total', () => {
-    fc.assert(
+  test('the net amount and VAT add up to the total', async () => {
+    await fc.assert(
       fc.property(pricings, hundredths, (pricing, quantity) => {
         const { netAmount, vatAmount, totalAmount } = calculateQuote(
           pricing,
@@ -117,8 +117,8 @@ describe('for any quote', () => {
     );
   });
 
-  test('the order is the fewest units that cover the area with its loss', () => {
-    fc.assert(
+  test('the order is the fewest units that cover the area with its loss', async () => {
+    await fc.assert(
       fc.property(hundredths, hundredths, fc.nat(50), (quantity, area, lossPercent) => {
         const pricing = buildPricing({ coverage: { area: area / 100, unit: 'm2' } });
         const { orderQuantity } = calculateQuote(
@@ -133,8 +133,8 @@ describe('for any quote', () => {
     );
   });
 
-  test('a larger area never costs less', () => {
-    fc.assert(
+  test('a larger area never costs less', async () => {
+    await fc.assert(
       fc.property(pricings, hundredths, fc.nat(10_000), (pricing, quantity, extra) => {
         const getTotal = (area: number) =>
           Number(calculateQuote(pricing, buildRequirement(area / 100)).totalAmount);
