@@ -107,6 +107,40 @@ describe('purgeAccount', () => {
     expect(await hasAuthUser(designer.id)).toBe(false);
   });
 
+  test('leaves a note on an accountDeletions document whose id is not a uid', async () => {
+    const designer = await createDesigner(server);
+    const deletionReference = server.firestore.doc(`accountDeletions/${designer.email}`);
+    await deletionReference.set({});
+
+    await purgeAccount(server, designer.email);
+
+    expect((await deletionReference.get()).data()).toEqual({ result: 'refused: no account has this id' });
+  });
+
+  test('deletes the profile of a user whom the operator has removed from Auth', async () => {
+    const designer = await createDesigner(server);
+    await server.auth.deleteUser(designer.id);
+    await server.firestore.doc(`accountDeletions/${designer.id}`).set({});
+
+    await purgeAccount(server, designer.id);
+
+    expect(await findCollectionsContaining(designer.id)).toEqual([]);
+  });
+
+  test("finishes the operator's deletion when it stopped after deleting the Auth user", async () => {
+    const designer = await createDesigner(server);
+    await server.firestore.doc(`accountDeletions/${designer.id}`).set({});
+    jest.spyOn(server.auth, 'deleteUser').mockImplementationOnce(async (userId) => {
+      await server.auth.deleteUser(userId);
+      throw new Error('The response was lost.');
+    });
+    await expect(purgeAccount(server, designer.id)).rejects.toThrow('The response was lost.');
+
+    await purgeAccount(server, designer.id);
+
+    expect(await findCollectionsContaining(designer.id)).toEqual([]);
+  });
+
   test.each(['designer', 'rep'] as const)("removes the files of the %s and nobody else's", async (role) => {
     const marketplace = await createActiveMarketplace();
 

@@ -1,7 +1,6 @@
 import { applySuspension } from '@/functions/src/accounts/apply-suspension';
 import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import { createDesigner, type TestAccount } from '@/tests/support/server/accounts';
-import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import { createOpenProject } from '@/tests/support/server/marketplace';
 import { createTestServer } from '@/tests/support/server/test-server';
 
@@ -11,7 +10,6 @@ let designer: TestAccount;
 beforeEach(async () => {
   designer = await createDesigner(server);
 });
-afterEach(() => jest.restoreAllMocks());
 
 async function suspendAccount(userId: string) {
   await server.firestore.doc(`suspensions/${userId}`).set({ reason: 'spam' });
@@ -59,10 +57,9 @@ test('deleting the suspension does not enable an account that is being deleted',
   expect(await server.auth.getUser(designer.id)).toMatchObject({ disabled: true });
 });
 
-test('a suspension whose id is not a uid is logged without the id, and not retried', async () => {
-  const logs = captureErrorLogs();
-
+test('a suspension whose id is not a uid gets a note for the operator', async () => {
   await suspendAccount(designer.email);
 
-  expect(logs).toEqual([['The id of a suspensions document is not the uid of an Auth user']]);
+  const suspension = await server.firestore.doc(`suspensions/${designer.email}`).get();
+  expect(suspension.get('result')).toBe('refused: no account has this id');
 });

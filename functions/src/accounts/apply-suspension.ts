@@ -1,8 +1,6 @@
-import * as logger from 'firebase-functions/logger';
-
 import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/reads';
-import { endSessions, ignoreMissingAuthUser } from './auth-users';
+import { endSessions, ignoreMissingAuthUser, UNKNOWN_ACCOUNT_RESULT } from './auth-users';
 import { ACCOUNT_DELETIONS } from './delete-account';
 
 /** The operator suspends an account by creating `suspensions/{uid}`, and restores it by deleting that. */
@@ -20,7 +18,8 @@ export async function applySuspension(context: ServerContext, userId: string): P
   const isDisabled = await shouldBeDisabled(context, userId);
   const hasAuthUser = await ignoreMissingAuthUser(context.auth.updateUser(userId, { disabled: isDisabled }));
   if (!hasAuthUser) {
-    if (isDisabled) logger.error('The id of a suspensions document is not the uid of an Auth user');
+    const reference = context.firestore.collection(SUSPENSIONS).doc(userId);
+    if ((await reference.get()).exists) await reference.update(UNKNOWN_ACCOUNT_RESULT);
     return;
   }
   if (isDisabled) await endSessions(context, userId);

@@ -4,6 +4,9 @@ import { FirebaseAuthError, type UserIdentifier, type UserRecord } from 'firebas
 import type { ServerContext } from '../core/context';
 import { NO_PUSH_REGISTRATION } from '../profiles/register-push-token';
 
+/** Written onto a document that the operator named with anything but a user's id. */
+export const UNKNOWN_ACCOUNT_RESULT = { result: 'refused: no account has this id' };
+
 export async function findAuthUser(
   context: ServerContext,
   identifier: UserIdentifier,

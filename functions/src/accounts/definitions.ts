@@ -5,6 +5,7 @@ import { FUNCTIONS_REGION } from '@/domain/callables';
 import {
   createCallableFunctions,
   createDocumentTrigger,
+  type DocumentChange,
   type FunctionDefinitions,
 } from '../core/cloud-functions';
 import type { ContextProvider } from '../core/context';
@@ -15,6 +16,16 @@ import { purgeAccount } from './purge-account';
 import { redeemLink } from './redeem-link';
 import { requestSignInLink } from './request-sign-in-link';
 
+// Both triggers may write to their own document, so neither runs on an update.
+
+function isCreation({ before }: DocumentChange): boolean {
+  return !before.exists;
+}
+
+function isCreationOrDeletion({ before, after }: DocumentChange): boolean {
+  return before.exists !== after.exists;
+}
+
 export function defineAccountFunctions(getContext: ContextProvider): FunctionDefinitions {
   return {
     ...createCallableFunctions(getContext, [requestSignInLink, redeemLink, deleteAccount]),
@@ -22,12 +33,7 @@ export function defineAccountFunctions(getContext: ContextProvider): FunctionDef
       const { status, html } = renderSignInPage(getContext().bindings.config, request.query);
       response.status(status).set(SIGN_IN_PAGE_HEADERS).send(html);
     }),
-    purgeAccount: createDocumentTrigger(
-      getContext,
-      ACCOUNT_DELETIONS,
-      purgeAccount,
-      ({ after }) => after.exists,
-    ),
-    applySuspension: createDocumentTrigger(getContext, SUSPENSIONS, applySuspension),
+    purgeAccount: createDocumentTrigger(getContext, ACCOUNT_DELETIONS, purgeAccount, isCreation),
+    applySuspension: createDocumentTrigger(getContext, SUSPENSIONS, applySuspension, isCreationOrDeletion),
   };
 }

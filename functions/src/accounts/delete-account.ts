@@ -17,7 +17,8 @@ export async function beginAccountDeletion(context: ServerContext, userId: strin
   await context.firestore.runTransaction(async (transaction) => {
     const [user, deletion] = await readDocuments(transaction, [profileReference, deletionReference]);
     const requestedAt = Timestamp.fromMillis(context.clock.now());
-    if (deletion === null) transaction.create(deletionReference, { requestedAt });
+    if (deletion?.requestedAt === undefined)
+      transaction.set(deletionReference, { requestedAt }, { merge: true });
     if (user?.deletionRequestedAt === null) {
       transaction.update(profileReference, { deletionRequestedAt: requestedAt, ...NO_PUSH_REGISTRATION });
     }

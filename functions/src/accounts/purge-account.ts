@@ -9,7 +9,7 @@ import { getReports } from '../reports/reports';
 import { rejectPendingRecharges } from '../wallet/recharge-requests';
 import { anonymizeProposals } from './anonymize-proposals';
 import { SUSPENSIONS } from './apply-suspension';
-import { findAuthUser, ignoreMissingAuthUser } from './auth-users';
+import { findAuthUser, ignoreMissingAuthUser, UNKNOWN_ACCOUNT_RESULT } from './auth-users';
 import { ACCOUNT_DELETIONS, beginAccountDeletion } from './delete-account';
 import { getSignInCodes } from './sign-in-codes';
 
@@ -65,12 +65,22 @@ async function removeFiles({ bindings: { objectStorage } }: ServerContext, userI
   await objectStorage.removeObjects(paths);
 }
 
+async function hasAccount(context: ServerContext, userId: string): Promise<boolean> {
+  const profile = await context.collections.users.doc(userId).get();
+  return profile.exists || (await findAuthUser(context, { uid: userId })) !== null;
+}
+
 /** Every step can run again, and `accountDeletions/{userId}` goes last, so an interrupted purge resumes. */
 export async function purgeAccount(context: ServerContext, userId: string): Promise<void> {
   const { firestore, collections } = context;
   const deletionReference = firestore.collection(ACCOUNT_DELETIONS).doc(userId);
-  if ((await readDocument(deletionReference)) === null) return;
-  // The operator starts a deletion by creating only that document.
+  const deletion = await readDocument(deletionReference);
+  if (deletion === null) return;
+  // The operator's document has no `requestedAt` yet. For a mistyped id, removing it would report a deletion.
+  if (deletion.requestedAt === undefined && !(await hasAccount(context, userId))) {
+    await deletionReference.update(UNKNOWN_ACCOUNT_RESULT);
+    return;
+  }
   await beginAccountDeletion(context, userId);
 
   await deleteProjects(context, userId);
