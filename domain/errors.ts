@@ -33,6 +33,8 @@ export const ERROR_CODES = [
   'already-viewed',
   'proposal-unavailable',
   'replacement-required',
+  // Reports
+  'report-limit',
   // Wallet
   'recharge-limit',
   'recharge-settled',

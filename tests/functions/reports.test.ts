@@ -88,7 +88,7 @@ test('the 21st report of a day is refused', async () => {
     await proposal.designer.call(createReport, buildReport({ details: String(index) }));
 
   await expect(proposal.designer.call(createReport, buildReport())).rejects.toMatchObject({
-    code: 'rate-limited',
+    code: 'report-limit',
   });
 });
 

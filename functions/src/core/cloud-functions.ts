@@ -20,8 +20,6 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   forbidden: 'permission-denied',
   'invalid-input': 'invalid-argument',
   'not-found': 'not-found',
-  'rate-limited': 'resource-exhausted',
-  unavailable: 'unavailable',
 };
 
 /** Serves each callable under its own name. A `CodedError` reaches the client as `details.code`. */

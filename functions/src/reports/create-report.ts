@@ -42,7 +42,7 @@ function storeReport(context: ServerContext, report: Report): Promise<boolean> {
     if (existingReport !== null) return false;
     const count = (rateLimit?.count ?? 0) + 1;
     if (count > LIMITS.reportsPerDay) {
-      throw new CodedError('rate-limited', `The limit is ${LIMITS.reportsPerDay} reports a day.`);
+      throw new CodedError('report-limit', `The limit is ${LIMITS.reportsPerDay} reports a day.`);
     }
     transaction.set(limitReference, { count, expiresAt: report.createdAt + DAY_MS });
     transaction.create(reportReference, report);
