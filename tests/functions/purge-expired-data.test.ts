@@ -6,6 +6,7 @@ import { requestSignInLink } from '@/functions/src/accounts/request-sign-in-link
 import { countDocuments } from '@/functions/src/core/reads';
 import { purgeExpiredData } from '@/functions/src/maintenance/purge-expired-data';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
+import { createRecharge } from '@/tests/support/server/arrangements';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import { buildMediaItem, createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { getUser } from '@/tests/support/server/queries';
@@ -59,6 +60,15 @@ describe('documents', () => {
     await purgeExpiredData(server);
 
     expect(await getUser(server, designer.id)).toBeNull();
+  });
+
+  test('a recharge request that its trigger could not e-mail is e-mailed once', async () => {
+    const { entryId } = await createRecharge(server);
+
+    await purgeExpiredData(server);
+    await purgeExpiredData(server);
+
+    expect(server.sentMails.map(({ text }) => text)).toEqual([expect.stringContaining(`ledger/${entryId}`)]);
   });
 });
 

@@ -11,6 +11,7 @@ import { logFailure } from '../core/log-failure';
 import { getRateLimitCollection } from '../core/rate-limits';
 import { readQuery } from '../core/reads';
 import { getReports, mailReport } from '../reports/reports';
+import { settleRecharge } from '../wallet/settle-recharge';
 import { removeAbandonedUploads } from './remove-abandoned-uploads';
 
 async function deleteExpiredDocuments(context: ServerContext): Promise<void> {
@@ -25,6 +26,14 @@ async function mailPendingReports(context: ServerContext): Promise<void> {
   for (const report of reports) await mailReport(context, report);
 }
 
+/** Cloud Functions retries `settleRecharge` for a day at most, and an SMTP outage can last longer. */
+async function mailPendingRecharges(context: ServerContext): Promise<void> {
+  const entries = await readQuery(context.collections.ledger.where('status', '==', 'pending'));
+  for (const { id, operatorMailedAt } of entries) {
+    if (operatorMailedAt === null) await settleRecharge(context, id);
+  }
+}
+
 /** Runs every task even when one fails, and then rejects, so that the scheduler retries. */
 export async function purgeExpiredData(context: ServerContext): Promise<void> {
   const deletions = await context.firestore.collection(ACCOUNT_DELETIONS).get();
@@ -32,6 +41,7 @@ export async function purgeExpiredData(context: ServerContext): Promise<void> {
     { name: 'deleteExpiredDocuments', run: deleteExpiredDocuments },
     ...deletions.docs.map(({ id }) => ({ name: `purgeAccount ${id}`, run: () => purgeAccount(context, id) })),
     { name: 'mailPendingReports', run: mailPendingReports },
+    { name: 'mailPendingRecharges', run: mailPendingRecharges },
     { name: 'removeAbandonedUploads', run: removeAbandonedUploads },
   ];
 
