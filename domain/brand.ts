@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import * as z from 'zod';
 
 import { CATEGORIES, type Category } from './catalog';
-import { idSchema } from './field-schemas';
+import { consoleTextSchema, isValidId } from './field-schemas';
 import { parseStoragePath } from './storage-paths';
 import { getComparisonKey, normalizeMultilineText, normalizeSingleLineText } from './text';
 
@@ -20,7 +20,6 @@ const KOREAN_CATEGORY_NAMES: Record<Category, string> = {
   other: '기타',
 };
 
-const consoleTextSchema = z.union([z.string(), z.number().transform(String)]);
 const nameSchema = consoleTextSchema.transform(normalizeSingleLineText).pipe(z.string().min(1));
 const descriptionSchema = consoleTextSchema.transform(normalizeMultilineText).catch('');
 
@@ -73,7 +72,7 @@ export function getBrandImagePaths(brand: Brand): string[] {
 
 /** The console accepts any document id, but a profile stores only ids that match `idSchema`. */
 export function isBrandLinkable(brand: Pick<Brand, 'id'>): boolean {
-  return idSchema.safeParse(brand.id).success;
+  return isValidId(brand.id);
 }
 
 /** Drops the ids of brands that the operator has deleted, which would otherwise count toward the link limit. */

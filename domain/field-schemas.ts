@@ -4,11 +4,11 @@ import * as z from 'zod';
 import { CATEGORIES, REGIONS } from './catalog';
 import { LIMITS } from './limits';
 import { normalizePhoneNumber } from './phone';
+import { ID_PATTERN } from './storage-paths';
 import { normalizeMultilineText, normalizeSingleLineText, normalizeTags } from './text';
 import { encodeValidationMessage } from './validation';
 
-/** A document id that is safe inside a Firestore path and a storage path. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
+export const idSchema = z.string().regex(new RegExp(`^${ID_PATTERN}$`));
 
 export function isValidId(value: unknown): value is string {
   return idSchema.safeParse(value).success;
@@ -92,6 +92,9 @@ export const phoneTextSchema = z.string().transform((text, context) => {
     context.addIssue({ code: 'custom', message: encodeValidationMessage('invalidPhone') });
   return phoneNumber;
 });
+
+/** Text that the back office types in the console, where `10` may be stored as a number. */
+export const consoleTextSchema = z.union([z.string(), z.number().transform(String)]);
 
 /** Reduces a value that the back office types in the console to its canonical spelling. */
 export function normalizeConsoleValue(value: unknown): unknown {

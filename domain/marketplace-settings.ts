@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { consoleTextSchema } from './field-schemas';
 import { parseKrwAmount } from './money';
 
 export const DEFAULT_PROPOSAL_COST = 10;
@@ -9,20 +10,20 @@ const consoleIntegerSchema = z.preprocess(
   (value) => (typeof value === 'string' ? parseKrwAmount(value) : value),
   z.int().positive(),
 );
-const consoleTextSchema = z.union([z.string(), z.number().transform(String)]).pipe(z.string().trim().min(1));
+const requiredTextSchema = consoleTextSchema.pipe(z.string().trim().min(1));
 
 const rechargePackageSchema = z.object({
-  id: consoleTextSchema,
+  id: requiredTextSchema,
   points: consoleIntegerSchema,
   priceKrw: consoleIntegerSchema,
 });
 export type RechargePackage = z.output<typeof rechargePackageSchema>;
 
 const bankAccountSchema = z.object({
-  bankName: consoleTextSchema,
+  bankName: requiredTextSchema,
   /** Text only: as a number it would lose its leading zeros. */
   accountNumber: z.string().trim().min(1),
-  accountHolder: consoleTextSchema,
+  accountHolder: requiredTextSchema,
 });
 export type BankAccount = z.output<typeof bankAccountSchema>;
 

@@ -3,10 +3,13 @@ export type StorageLocation =
   | { kind: 'proposal'; userId: string; proposalId: string }
   | { kind: 'brand'; brandId: string };
 
-const ID = '[A-Za-z0-9][A-Za-z0-9_-]{0,127}';
-const FILE_ID = '[A-Za-z0-9][A-Za-z0-9_.-]{0,127}';
-const USER_FILE_PATH = new RegExp(`^users/(${ID})/(projects|proposals)/(${ID})/${FILE_ID}$`);
-const BRAND_FILE_PATH = new RegExp(`^brands/(${ID})/${FILE_ID}$`);
+/** A document id that is safe inside a Firestore path and a storage path. */
+export const ID_PATTERN = '[A-Za-z0-9][A-Za-z0-9_-]{0,127}';
+const FILE_ID_PATTERN = '[A-Za-z0-9][A-Za-z0-9_.-]{0,127}';
+const USER_FILE_PATH = new RegExp(
+  `^users/(${ID_PATTERN})/(projects|proposals)/(${ID_PATTERN})/${FILE_ID_PATTERN}$`,
+);
+const BRAND_FILE_PATH = new RegExp(`^brands/(${ID_PATTERN})/${FILE_ID_PATTERN}$`);
 
 export function getUserPrefix(userId: string): string {
   return `users/${userId}/`;

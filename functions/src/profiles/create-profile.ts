@@ -3,6 +3,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { CodedError } from '@/domain/errors';
 import { profileSchema, type Profile } from '@/domain/user';
 
+import { findAuthUser } from '../accounts/auth-users';
 import { defineCallable, type Login } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/reads';
@@ -12,8 +13,8 @@ import { readDocuments } from '../core/reads';
  * by up to an hour, so this also refuses a login that is revoked, disabled or deleted.
  */
 async function readSessionsValidAfter(context: ServerContext, login: Login): Promise<number> {
-  const [authUser] = (await context.auth.getUsers([{ uid: login.userId }])).users;
-  if (authUser === undefined) {
+  const authUser = await findAuthUser(context, { uid: login.userId });
+  if (authUser === null) {
     throw new CodedError('unauthenticated', `Auth user ${login.userId} does not exist.`);
   }
   if (authUser.disabled) throw new CodedError('account-disabled', `Auth user ${login.userId} is disabled.`);
