@@ -1,6 +1,9 @@
 import { FUNCTIONS_REGION } from '@/domain/callables';
 import { EMULATOR_PROJECT_ID, getLoopbackUrl } from '@/dev/emulators/ports';
+import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import { setBlock } from '@/functions/src/blocks/set-block';
+import { exportWorkbook } from '@/functions/src/exports/export-workbook';
+import { signMediaUrls } from '@/functions/src/media/sign-media-urls';
 import { createProfile } from '@/functions/src/profiles/create-profile';
 import { registerPushToken } from '@/functions/src/profiles/register-push-token';
 import { closeProject } from '@/functions/src/projects/close-project';
@@ -10,6 +13,7 @@ import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
 import { markProposalsViewed, setProposalLike } from '@/functions/src/proposals/review-proposal';
 import { sendProposal } from '@/functions/src/proposals/send-proposal';
 import { withdrawProposal } from '@/functions/src/proposals/withdraw-proposal';
+import { createReport } from '@/functions/src/reports/create-report';
 import { cancelRecharge, requestRecharge } from '@/functions/src/wallet/recharge-requests';
 import { createAccount, createDesigner, createRep } from '@/tests/support/server/accounts';
 import { buildProjectInput, buildProposalInput } from '@/tests/support/server/marketplace';
@@ -27,6 +31,10 @@ const DESIGNER_CASES = [
     data: { proposalId: 'proposal', acceptedOption: null, replacedProposalId: null },
   },
   { callable: setBlock, data: { repId: 'rep', isBlocked: false } },
+  {
+    callable: exportWorkbook,
+    data: { projectId: 'project', proposalIds: null, includesPrices: true, language: 'en' },
+  },
 ];
 const REP_CASES = [
   { callable: sendProposal, data: buildProposalInput({ projectId: 'project' }) },
@@ -34,6 +42,7 @@ const REP_CASES = [
   { callable: requestRecharge, data: { requestId: 'request', packageId: 'starter' } },
   { callable: cancelRecharge, data: { entryId: 'entry' } },
 ];
+const EITHER_ROLE_CALLABLES = [createProfile, registerPushToken, deleteAccount, signMediaUrls, createReport];
 
 const server = createTestServer();
 
@@ -83,7 +92,7 @@ describe.each([
   });
 });
 
-describe.each([createProfile, registerPushToken].map((callable) => ({ callable })))(
+describe.each(EITHER_ROLE_CALLABLES.map((callable) => ({ callable })))(
   '$callable.callableName',
   ({ callable }) => {
     test('refuses a caller who is signed out', async () => {
@@ -91,6 +100,12 @@ describe.each([createProfile, registerPushToken].map((callable) => ({ callable }
         'code',
         'unauthenticated',
       );
+    });
+
+    test('refuses a login from before sessionsValidAfter', async () => {
+      const { login } = await createRep(server, { sessionsValidAfter: Date.now() / 1000 + 600 });
+
+      await expect(callable(server, { login, data: {} })).rejects.toHaveProperty('code', 'unauthenticated');
     });
 
     test('refuses malformed input', async () => {

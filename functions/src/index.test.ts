@@ -1,0 +1,34 @@
+import { CALLABLE_INPUT_SCHEMAS } from '@/domain/callables';
+import rootManifest from '@/package.json';
+
+import functionsManifest from '../package.json';
+
+/** Loads the entry point as a deploy does: without any release variable or secret. */
+function loadEntryPoint() {
+  return jest.requireActual<Record<string, unknown>>('./index');
+}
+
+test('the entry point exports every callable that the app may call', () => {
+  expect(Object.keys(loadEntryPoint())).toEqual(expect.arrayContaining(Object.keys(CALLABLE_INPUT_SCHEMAS)));
+});
+
+test('the entry point exports the sign-in page, the triggers and the schedules', () => {
+  const otherNames = Object.keys(loadEntryPoint()).filter((name) => !(name in CALLABLE_INPUT_SCHEMAS));
+
+  expect(otherNames.sort()).toEqual([
+    'applyAdjustment',
+    'applySuspension',
+    'handleBlockChange',
+    'handleProjectChange',
+    'handleProposalChange',
+    'openSignInLink',
+    'purgeAccount',
+    'purgeExpiredData',
+    'sendDailyDigest',
+    'settleRecharge',
+  ]);
+});
+
+test('a deploy installs the library versions that the tests run', () => {
+  expect(rootManifest.devDependencies).toMatchObject(functionsManifest.dependencies);
+});
