@@ -16,19 +16,19 @@ const stone = buildAcceptedProposal({
 });
 const unpricedStone = buildAcceptedProposal({ id: 'stone', category: 'stone', coverage: null });
 
-function summarize(proposals: Proposal[], overrides: Partial<Project> = {}) {
+function summarizeProposals(proposals: Proposal[], overrides: Partial<Project> = {}) {
   const project = buildPricedProject(overrides);
   return summarizeSelections(project, assessProposals(proposals, project, TODAY));
 }
 
 test('lists the accepted proposals in catalog order', () => {
-  const { items } = summarize([stone, buildProposal({ status: 'liked' }), tile]);
+  const { items } = summarizeProposals([stone, buildProposal({ status: 'liked' }), tile]);
 
   expect(items.map(({ proposal }) => proposal.id)).toEqual(['tile', 'stone']);
 });
 
 test('sums the totals and subtracts them from the top of the budget', () => {
-  expect(summarize([tile, stone])).toMatchObject({
+  expect(summarizeProposals([tile, stone])).toMatchObject({
     totalAmount: 3_678_840,
     remainingAmount: 1_321_160,
     isOverBudget: false,
@@ -36,7 +36,7 @@ test('sums the totals and subtracts them from the top of the budget', () => {
 });
 
 test('leaves the whole budget while nothing is accepted', () => {
-  expect(summarize([])).toMatchObject({ totalAmount: 0, remainingAmount: 5_000_000 });
+  expect(summarizeProposals([])).toMatchObject({ totalAmount: 0, remainingAmount: 5_000_000 });
 });
 
 test('counts the live proposals of each open category', () => {
@@ -45,21 +45,21 @@ test('counts the live proposals of each open category', () => {
     buildProposal({ id: 'b', category: 'stone', status: 'withdrawn' }),
   ];
 
-  expect(summarize(proposals).openCategories).toEqual([
+  expect(summarizeProposals(proposals).openCategories).toEqual([
     { category: 'tile', proposalCount: 0 },
     { category: 'stone', proposalCount: 1 },
   ]);
 });
 
 test('reopens a category whose accepted proposal is hidden by a block', () => {
-  expect(summarize([{ ...tile, hiddenByBlock: true }, stone])).toMatchObject({
+  expect(summarizeProposals([{ ...tile, hiddenByBlock: true }, stone])).toMatchObject({
     totalAmount: 1_865_600,
     openCategories: [{ category: 'tile' }],
   });
 });
 
 test('gives no amount left while an item has no total', () => {
-  expect(summarize([tile, unpricedStone])).toMatchObject({
+  expect(summarizeProposals([tile, unpricedStone])).toMatchObject({
     totalAmount: 1_813_240,
     unpricedCount: 1,
     remainingAmount: null,
@@ -67,32 +67,32 @@ test('gives no amount left while an item has no total', () => {
 });
 
 test('gives no total when no item has one', () => {
-  expect(summarize([unpricedStone]).totalAmount).toBeNull();
+  expect(summarizeProposals([unpricedStone]).totalAmount).toBeNull();
 });
 
 test('gives a negative amount left when over budget', () => {
-  expect(summarize([tile], { budgetMax: 1_800_000 })).toMatchObject({
+  expect(summarizeProposals([tile], { budgetMax: 1_800_000 })).toMatchObject({
     remainingAmount: -13_240,
     isOverBudget: true,
   });
 });
 
 test('is not over budget at exactly the budget', () => {
-  expect(summarize([tile], { budgetMax: 1_813_240 })).toMatchObject({
+  expect(summarizeProposals([tile], { budgetMax: 1_813_240 })).toMatchObject({
     remainingAmount: 0,
     isOverBudget: false,
   });
 });
 
 test('is over budget when the priced items alone exceed it', () => {
-  expect(summarize([tile, unpricedStone], { budgetMax: 1_000_000 })).toMatchObject({
+  expect(summarizeProposals([tile, unpricedStone], { budgetMax: 1_000_000 })).toMatchObject({
     remainingAmount: null,
     isOverBudget: true,
   });
 });
 
 test('has no limit when the budget has only a minimum', () => {
-  expect(summarize([tile], { budgetMin: 1_000_000, budgetMax: null })).toMatchObject({
+  expect(summarizeProposals([tile], { budgetMin: 1_000_000, budgetMax: null })).toMatchObject({
     budgetAmount: null,
     remainingAmount: null,
     isOverBudget: false,
@@ -100,5 +100,5 @@ test('has no limit when the budget has only a minimum', () => {
 });
 
 test('counts the totals that leave out an unstated delivery fee', () => {
-  expect(summarize([{ ...tile, deliveryFee: null }, stone]).unstatedFeeCount).toBe(1);
+  expect(summarizeProposals([{ ...tile, deliveryFee: null }, stone]).unstatedFeeCount).toBe(1);
 });

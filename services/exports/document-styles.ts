@@ -5,6 +5,9 @@ const { colors } = themes.light;
 /** Android takes page margins from the CSS, and iOS from the print options. */
 export const PAGE_MARGIN_POINTS = 36;
 
+/** The width of A4 inside the margins. A narrower web view scales the page down and keeps its columns. */
+const CONTENT_WIDTH_POINTS = 595 - 2 * PAGE_MARGIN_POINTS;
+
 export const DOCUMENT_STYLES = `
 @page {
   size: A4 portrait;
@@ -14,6 +17,7 @@ export const DOCUMENT_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
+  min-width: ${CONTENT_WIDTH_POINTS}pt;
   color: ${colors.text};
   font: 8pt/1.4 -apple-system, Roboto, "Apple SD Gothic Neo", "Noto Sans CJK KR", sans-serif;
   font-variant-numeric: tabular-nums;

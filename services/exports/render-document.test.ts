@@ -11,7 +11,7 @@ import { renderDocument } from './render-document';
 
 const MARKUP = '<b>"R&D"</b>';
 
-function render(overrides: Partial<Proposal>, options: TableOptions = {}) {
+function renderHtml(overrides: Partial<Proposal>, options: TableOptions = {}) {
   const { language = 'en' } = options;
   const table = buildTable([buildAcceptedProposal({ id: 'tile', ...overrides })], options);
   const images = new Map([['tile.jpg', 'data:image/jpeg;base64,AAAA']]);
@@ -25,7 +25,7 @@ describe.each([
   test('prints markup in users’ text as text', () => {
     const quantityRequirements = { tile: { ...HALL_FLOOR, location: MARKUP } };
 
-    const html = render(
+    const html = renderHtml(
       { brand: MARKUP, productName: MARKUP, spec: MARKUP, acceptedOption: MARKUP, deliveryTerms: MARKUP },
       { proposalIds, project: { title: MARKUP, areaText: MARKUP, quantityRequirements } },
     );
@@ -35,29 +35,29 @@ describe.each([
   });
 
   test('embeds the first image', () => {
-    expect(render({ imagePaths: ['tile.jpg'] }, { proposalIds })).toContain(
+    expect(renderHtml({ imagePaths: ['tile.jpg'] }, { proposalIds })).toContain(
       'src="data:image/jpeg;base64,AAAA"',
     );
   });
 
   test('says so when a proposal has no image', () => {
-    expect(render({ imagePaths: [] }, { proposalIds })).toContain('No image');
+    expect(renderHtml({ imagePaths: [] }, { proposalIds })).toContain('No image');
   });
 
   test.each(['Jade', '홀 바닥', '50 m² + 5% loss', '37 boxes of 1.44 m²', '₩1,813,240'])(
     'prints "%s"',
     (text) => {
-      expect(render({ acceptedOption: 'Jade' }, { proposalIds })).toContain(text);
+      expect(renderHtml({ acceptedOption: 'Jade' }, { proposalIds })).toContain(text);
     },
   );
 
   test('writes dates in Korean', () => {
-    expect(render({ deliveryDate: '2027-03-02' }, { proposalIds, language: 'ko' })).toContain(
+    expect(renderHtml({ deliveryDate: '2027-03-02' }, { proposalIds, language: 'ko' })).toContain(
       '2027년 3월 2일',
     );
   });
 
   test('has no price heading when prices are left out', () => {
-    expect(render({}, { proposalIds, includesPrices: false })).not.toMatch(/₩|Total|VAT|Unit price/);
+    expect(renderHtml({}, { proposalIds, includesPrices: false })).not.toMatch(/₩|Total|VAT|Unit price/);
   });
 });
