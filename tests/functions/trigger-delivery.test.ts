@@ -1,6 +1,8 @@
-import { uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 
 import { getErrorCode } from '@/domain/errors';
+import { deleteAccount } from '@/functions/src/accounts/delete-account';
+import { purgeAccount } from '@/functions/src/accounts/purge-account';
 import { handleBlockChange } from '@/functions/src/blocks/handle-block-change';
 import { setBlock } from '@/functions/src/blocks/set-block';
 import { readQuery, countDocuments } from '@/functions/src/core/reads';
@@ -93,20 +95,29 @@ const CASES: {
     trigger: runAdjustmentTrigger,
     act: (_, server) => server.firestore.doc('adjustments/correction').set({ repId: 'rep', amount: 5 }),
   },
+  {
+    name: "purgeAccount after a designer's deletion",
+    trigger: (server) => purgeAccount(server, 'designer'),
+    act: ({ designer }) => designer.call(deleteAccount, {}),
+  },
+  {
+    name: "purgeAccount after a rep's deletion",
+    trigger: (server) => purgeAccount(server, 'rep'),
+    act: ({ rep }) => rep.call(deleteAccount, {}),
+  },
 ];
 
 /** Everything that a trigger affects, without times. `servers` share one Firestore project. */
 async function readOutcome(...servers: [TestServer, ...TestServer[]]) {
-  const { wallets, ledger, proposals, notifications, projectStats, feedIndex } = servers[0].collections;
+  const { users, wallets, ledger, proposals, notifications, projectStats, feedIndex } =
+    servers[0].collections;
   return {
+    userCount: await countDocuments(users),
     wallets: await readQuery(wallets),
     ledger: (await readQuery(ledger)).map(({ id, amount, status }) => [id, amount, status]),
-    proposals: (await readQuery(proposals)).map((p) => [
-      p.id,
-      p.hiddenByBlock,
-      p.projectStatus,
-      p.projectTitle,
-    ]),
+    proposals: (await readQuery(proposals)).map((proposal) =>
+      pick(proposal, ['id', 'hiddenByBlock', 'projectStatus', 'projectTitle', 'repName']),
+    ),
     inbox: (await readQuery(notifications)).map(({ userId, event, refId }) => [userId, event, refId]),
     stats: await readQuery(projectStats),
     feedSize: await countDocuments(feedIndex),

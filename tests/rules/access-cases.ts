@@ -166,6 +166,8 @@ export const MEMBER_CASES: AccessCase[] = [
   ...forbidAccess('signInCodes', 'hash'),
   ...forbidAccess('rateLimits', 'limit'),
   ...forbidAccess('suspensions', 'blockedRep'),
+  ...forbidAccess('accountDeletions', 'blockedRep'),
+  ...forbidAccess('maintenance', 'uploadScan'),
 ];
 
 /** Requests that Profile Setup makes before the profile exists. */

@@ -106,4 +106,6 @@ export const SEED_DOCUMENTS: Record<string, Fields> = {
   'signInCodes/hash': { email: 'designer@example.com' },
   'rateLimits/limit': { count: 1 },
   'suspensions/blockedRep': { reason: 'spam' },
+  'accountDeletions/blockedRep': { reason: 'requested by e-mail' },
+  'maintenance/uploadScan': { lastPath: 'users/designer' },
 };
