@@ -1,4 +1,5 @@
 import { CodedError } from '@/domain/errors';
+import { sanitizeFileName } from '@/domain/file-name';
 
 import type { AppBindings, FileStorage } from './bindings';
 import { getImageUri } from './media-uri';
@@ -6,7 +7,6 @@ import { getImageUri } from './media-uri';
 const IMAGE_DIRECTORY = 'saving-images/';
 /** Holds the latest PDF only. It outlives the call, because the phone's viewer reads it later. */
 export const PDF_DIRECTORY = 'opened-pdf/';
-/** File systems allow 255 bytes a name, and one character takes up to 4. */
 const MAX_BASE_NAME_LENGTH = 60;
 
 async function importToUri(fileStorage: FileStorage, sourceUri: string, key: string): Promise<string> {
@@ -33,8 +33,7 @@ export async function saveImageToPhotos(
 
 /** `fileName` as one path segment that ends with `.pdf`. */
 export function toPdfFileName(fileName: string): string {
-  const baseName = fileName.replace(/\.pdf$/i, '').replace(/^\.|[/\\:*?"<>|]/g, '_');
-  return `${Array.from(baseName).slice(0, MAX_BASE_NAME_LENGTH).join('')}.pdf`;
+  return `${sanitizeFileName(fileName.replace(/\.pdf$/i, ''), MAX_BASE_NAME_LENGTH)}.pdf`;
 }
 
 /** Downloads the PDF at `path`, replacing the one opened before, and shows it under `fileName`. */

@@ -50,7 +50,8 @@ export function MediaCarousel({
     );
 
   function renderSlide({ item, index }: { item: CarouselItem; index: number }): ReactElement {
-    if (item.type === 'pdf') return <PdfSlide item={item} style={[slideSize, { paddingTop: insets.top }]} />;
+    if (item.type === 'pdf')
+      return <PdfSlide item={item} style={[slideSize, { paddingTop: insets.top + spacing.xxxl }]} />;
     const label = item.label ?? t('viewer.image');
     return (
       <ImageTouchable
