@@ -27,6 +27,8 @@ async function saveEntries(userId: string, entryCount: number, overrides: Partia
       read: false,
       createdAt: Date.now() - index * 1000,
       pushedAt: null,
+      actorId: null,
+      isPushPending: false,
       ...overrides,
     });
   }
