@@ -64,7 +64,7 @@ async function receiveCode(email: string) {
 describe('requestSignInLink', () => {
   test.each([
     ['en', 'Your Gyeol sign-in link'],
-    ['ko', '결 로그인 링크를 보내드려요'],
+    ['ko', '결 로그인 링크를 보내 드려요'],
   ] as const)('mails the link in %s, as text and as a button', async (language, expectedSubject) => {
     const email = createEmail();
 
