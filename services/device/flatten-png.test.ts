@@ -3,6 +3,7 @@ import UPNG from '@pdf-lib/upng';
 import { flattenPng } from './flatten-png';
 
 const SIZE = 16;
+const BMP_PIXELS_OFFSET = 54;
 
 /** A square PNG of one colour. */
 function buildPng(rgba: number[]) {
@@ -10,17 +11,16 @@ function buildPng(rgba: number[]) {
   return UPNG.encode([pixels.buffer], SIZE, SIZE, 0);
 }
 
-function getFirstPixel(png: Uint8Array | null) {
-  const [frame = new ArrayBuffer(0)] = UPNG.toRGBA8(UPNG.decode(Uint8Array.from(png ?? []).buffer));
-  return [...new Uint8Array(frame, 0, 4)];
+function getFirstPixelRgb(bmp: Uint8Array | null) {
+  return [...(bmp ?? []).slice(BMP_PIXELS_OFFSET, BMP_PIXELS_OFFSET + 3)].reverse();
 }
 
 test('a transparent black pixel becomes white', () => {
-  expect(getFirstPixel(flattenPng(buildPng([0, 0, 0, 0])))).toEqual([255, 255, 255, 255]);
+  expect(getFirstPixelRgb(flattenPng(buildPng([0, 0, 0, 0])))).toEqual([255, 255, 255]);
 });
 
 test('a half-transparent pixel is blended with white', () => {
-  expect(getFirstPixel(flattenPng(buildPng([0, 0, 255, 128])))).toEqual([127, 127, 255, 255]);
+  expect(getFirstPixelRgb(flattenPng(buildPng([0, 0, 255, 128])))).toEqual([127, 127, 255]);
 });
 
 test('an opaque image is not encoded again', () => {

@@ -1,12 +1,16 @@
 import UPNG from '@pdf-lib/upng';
 
+import { encodeBmp } from './encode-bmp';
+
 const OPAQUE = 255;
 const WHITE = 255;
 const BYTES_PER_PIXEL = 4;
 const ALPHA_OFFSET = 3;
-const LOSSLESS_COLOR_COUNT = 0;
 
-/** Composites `png` over white. Returns `null` when it has no transparent pixel. */
+/**
+ * Composites `png` over white, and returns a BMP file, or `null` when `png` has no transparent pixel.
+ * A BMP needs no compression, which would block the JavaScript thread several times as long as decoding does.
+ */
 export function flattenPng(png: ArrayBuffer): Uint8Array | null {
   const image = UPNG.decode(png);
   const [frame] = UPNG.toRGBA8(image);
@@ -21,8 +25,6 @@ export function flattenPng(png: ArrayBuffer): Uint8Array | null {
     for (let index = offset; index < offset + ALPHA_OFFSET; index += 1) {
       pixels[index] = WHITE - ((WHITE - (pixels[index] ?? WHITE)) * alpha) / OPAQUE;
     }
-    pixels[offset + ALPHA_OFFSET] = OPAQUE;
   }
-  if (!hasTransparency) return null;
-  return new Uint8Array(UPNG.encode([frame], image.width, image.height, LOSSLESS_COLOR_COUNT));
+  return hasTransparency ? encodeBmp(pixels, image.width, image.height) : null;
 }

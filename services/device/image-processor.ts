@@ -24,12 +24,14 @@ export const imageProcessor: ImageProcessor = {
 
     // Android's JPEG encoder turns transparent pixels black, and the manipulator sets a background only on the web.
     const pngFile = new File((await encodeImage(uri, maxLongEdge, { format: SaveFormat.PNG })).uri);
+    const bmpFile = new File(`${pngFile.uri}.bmp`);
     try {
-      const flattenedPng = flattenPng(await pngFile.arrayBuffer());
-      if (flattenedPng !== null) await pngFile.write(flattenedPng);
-      return await encodeImage(pngFile.uri, maxLongEdge, jpegOptions);
+      const bmp = flattenPng(await pngFile.arrayBuffer());
+      if (bmp !== null) await bmpFile.write(bmp);
+      return await encodeImage((bmp === null ? pngFile : bmpFile).uri, maxLongEdge, jpegOptions);
     } finally {
       pngFile.delete();
+      if (bmpFile.exists) bmpFile.delete();
     }
   },
 };
