@@ -34,11 +34,10 @@ export function usePushRegistration(): void {
     const attemptRegistration = (): void => void registerDevice().catch(() => undefined);
     attemptRegistration();
     const subscription = AppState.addEventListener('change', (state) => {
-      // Android's permission dialog itself changes the state, so a refusal must not ask again here.
-      if (state === 'active' && !push.getState().isRefused) attemptRegistration();
+      if (state === 'active') attemptRegistration();
     });
     return () => subscription.remove();
-  }, [isOffline, push, user.id]);
+  }, [isOffline, user.id]);
 }
 
 export function useIsPushRefused(): boolean {

@@ -28,7 +28,10 @@ export interface PushMessage {
 }
 
 export interface PushService {
-  /** Resolves to `null` when the user refuses notifications. `channelNames` label Android's channels. */
+  /**
+   * Prompts at most once per launch, and resolves to `null` while notifications are refused.
+   * `channelNames` label Android's channels.
+   */
   register(channelNames: { priority: string; default: string }): Promise<PushRegistration | null>;
   /** Calls `handler` for a push that arrives in the foreground. Returns the unsubscribe function. */
   onReceive(handler: (message: PushMessage) => void): () => void;

@@ -7,6 +7,7 @@ const PUSH_DATA = { notificationId: 'entry', userId: 'rep', event: 'project_publ
 
 const mockDevice = {
   isGranted: true,
+  promptCount: 0,
   channels: new Map<string, object>(),
   lastResponse: null as object | null,
   receiveListeners: new Set<Listener>(),
@@ -21,7 +22,8 @@ jest.mock('expo-notifications', () => {
   return {
     AndroidImportance: { DEFAULT: 'default', HIGH: 'high' },
     setNotificationChannelAsync: (id: string, channel: object) => mockDevice.channels.set(id, channel),
-    requestPermissionsAsync: () => Promise.resolve({ granted: mockDevice.isGranted }),
+    requestPermissionsAsync: () => Promise.resolve((mockDevice.promptCount += 1)),
+    getPermissionsAsync: () => Promise.resolve({ granted: mockDevice.isGranted }),
     getDevicePushTokenAsync: () => Promise.resolve({ type: 'android', data: 'device-token' }),
     addNotificationReceivedListener: (listener: Listener) =>
       addListener(mockDevice.receiveListeners, listener),
@@ -42,6 +44,7 @@ function emitEvent(listeners: Set<Listener>, event: object) {
 
 beforeEach(() => {
   mockDevice.isGranted = true;
+  mockDevice.promptCount = 0;
   mockDevice.lastResponse = null;
   mockDevice.channels.clear();
 });
@@ -57,6 +60,25 @@ test('register returns null when the user refuses notifications', async () => {
   mockDevice.isGranted = false;
 
   expect(await createExpoPushService().register(CHANNEL_NAMES)).toBeNull();
+});
+
+test('register does not prompt again after a refusal', async () => {
+  const pushService = createExpoPushService();
+  mockDevice.isGranted = false;
+  await pushService.register(CHANNEL_NAMES);
+
+  await pushService.register(CHANNEL_NAMES);
+
+  expect(mockDevice.promptCount).toBe(1);
+});
+
+test("register returns the token once notifications are allowed in the phone's settings", async () => {
+  const pushService = createExpoPushService();
+  mockDevice.isGranted = false;
+  await pushService.register(CHANNEL_NAMES);
+  mockDevice.isGranted = true;
+
+  expect(await pushService.register(CHANNEL_NAMES)).toEqual({ token: 'device-token', platform: 'android' });
 });
 
 test('register creates a high-importance channel for priority pushes', async () => {

@@ -21,6 +21,7 @@ function deliverNotification(
 /** Uses the device's own APNs or FCM token. The system shows no banner while the app is in the foreground. */
 export function createExpoPushService(): PushService {
   let lastOpenedId: string | null = null;
+  let permissionPrompt: Promise<unknown> | undefined;
 
   return {
     async register(channelNames) {
@@ -34,7 +35,9 @@ export function createExpoPushService(): PushService {
         importance: Notifications.AndroidImportance.DEFAULT,
       });
 
-      const { granted } = await Notifications.requestPermissionsAsync();
+      // Android's prompt sends the app to the background and back, which registers again, so a launch prompts once.
+      await (permissionPrompt ??= Notifications.requestPermissionsAsync());
+      const { granted } = await Notifications.getPermissionsAsync();
       if (!granted) return null;
       const { type, data } = deviceTokenSchema.parse(await Notifications.getDevicePushTokenAsync());
       return { token: data, platform: type };
