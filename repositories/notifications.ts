@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import { inboxEntrySchema, type InboxEntry } from '@/domain/notification';
+import { awaitWrite } from '@/services/firebase/await-write';
 import type { FirebaseClient } from '@/services/firebase/client';
 import { withCodedError } from '@/services/firebase/errors';
 import { createQuerySource } from '@/services/subscriptions/firestore-sources';
@@ -49,7 +50,7 @@ export function createUnreadEntrySource(userId: string): Source<InboxEntry[]> {
 }
 
 export function markEntryRead({ firestore }: FirebaseClient, entryId: string): Promise<void> {
-  return withCodedError(updateDoc(doc(firestore, 'notifications', entryId), { read: true }));
+  return awaitWrite(updateDoc(doc(firestore, 'notifications', entryId), { read: true }));
 }
 
 export async function markAllEntriesRead({ firestore }: FirebaseClient, userId: string): Promise<void> {
@@ -60,7 +61,7 @@ export async function markAllEntriesRead({ firestore }: FirebaseClient, userId: 
     );
     const batch = writeBatch(firestore);
     for (const entry of entries.docs) batch.update(entry.ref, { read: true });
-    await withCodedError(batch.commit());
+    await awaitWrite(batch.commit());
     entryCount = entries.size;
   } while (entryCount === WRITE_BATCH_SIZE);
 }

@@ -3,9 +3,9 @@ import { doc, updateDoc } from 'firebase/firestore';
 import type { CallableInput } from '@/domain/callables';
 import { userSchema, type User } from '@/domain/user';
 import type { PushRegistration } from '@/services/bindings';
+import { awaitWrite } from '@/services/firebase/await-write';
 import { callFunction } from '@/services/firebase/call-function';
 import type { FirebaseClient } from '@/services/firebase/client';
-import { withCodedError } from '@/services/firebase/errors';
 import { createDocumentSource } from '@/services/subscriptions/firestore-sources';
 import type { Source } from '@/services/subscriptions/source';
 
@@ -33,7 +33,7 @@ export function updateUser(
   userId: string,
   changes: UserChanges,
 ): Promise<void> {
-  return withCodedError(updateDoc(doc(firestore, 'users', userId), changes));
+  return awaitWrite(updateDoc(doc(firestore, 'users', userId), changes));
 }
 
 export async function createProfile(
