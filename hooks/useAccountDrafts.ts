@@ -27,7 +27,9 @@ export function useAccountDrafts(): AccountDrafts {
   }, [bindings, mirror, userId]);
 
   useEffect(() => {
-    void drafts.manager.store.hydrate();
+    const { store } = drafts.manager;
+    void store.hydrate();
+    return () => store.close();
   }, [drafts]);
 
   useEffect(() => (canSync ? drafts.manager.uploads.start() : undefined), [canSync, drafts]);

@@ -34,6 +34,16 @@ test('another account does not see a draft', async () => {
   expect((await loadStore('designer-2')).listDrafts()).toEqual([]);
 });
 
+test('a change that arrives after sign-out does not overwrite the stored draft', async () => {
+  const store = await loadStore();
+  await saveDraft(store);
+  store.close();
+
+  await saveDraft(store, { ...buildDraft(), editedAt: 2 });
+
+  expect((await loadStore()).listDrafts()).toEqual([buildDraft()]);
+});
+
 test('an editor that changed nothing stores nothing', async () => {
   const store = await loadStore();
 

@@ -25,6 +25,7 @@ export class DraftStore {
   /** The latest value for each storage key that is waiting to be written; `null` removes the key. */
   private readonly pendingWrites = new Map<string, Draft | null>();
   private lastFlush = Promise.resolve();
+  private isClosed = false;
 
   /** `freeSpace` runs when a write fails, before the write is tried again. */
   constructor(
@@ -33,12 +34,18 @@ export class DraftStore {
   ) {}
 
   async hydrate(): Promise<void> {
+    this.isClosed = false;
     const [, drafts] = await attemptAsync(() => readDrafts(this.userId));
     const storedDrafts = keyBy(sortBy(drafts ?? [], ['createdAt']), ({ id }) => id);
     this.state.setState(({ draftsById }) => ({
       draftsById: { ...storedDrafts, ...draftsById },
       isHydrated: true,
     }));
+  }
+
+  /** Stores no later change, so an upload that outlives a sign-out cannot overwrite the next login's edits. */
+  close(): void {
+    this.isClosed = true;
   }
 
   getDraft(id: string): Draft | undefined {
@@ -115,6 +122,7 @@ export class DraftStore {
   }
 
   private queueWrite(draft: Draft, value: Draft | null): void {
+    if (this.isClosed) return;
     this.pendingWrites.set(getDraftKey(this.userId, draft), value);
     void this.flush();
   }
