@@ -4,7 +4,7 @@ import { CodedError } from '@/domain/errors';
 
 import { toCodedError } from './errors';
 
-export const WRITE_TIMEOUT_MS = 15_000;
+export const WRITE_TIMEOUT_MS = 30_000;
 
 /**
  * Awaits a Firestore write, and rejects with a `CodedError`. Without a connection Firestore queues the write
