@@ -8,46 +8,57 @@ import { PortalHost } from '@/components/ui/PortalHost';
 import { useSession } from '@/contexts/SessionContext';
 
 import { AccountEffects } from './AccountEffects';
+import { ProfileUnavailableScreen } from './ProfileUnavailableScreen';
+import { RouteEffects } from './RouteEffects';
 import { StartupScreen } from './StartupScreen';
 
-/** Gives each session phase its routes. A route that the phase does not allow redirects to the index route. */
 export function RootNavigator(): ReactNode {
-  const session = useSession();
-  const role = session.phase === 'ready' ? session.user.role : null;
+  const { phase } = useSession();
 
   // The guards would discard a launch link if they ran before the restored profile is known.
   const [hasStarted, setHasStarted] = useState(false);
-  if (!hasStarted && session.phase !== 'loadingProfile') setHasStarted(true);
+  if (!hasStarted && phase !== 'loadingProfile' && phase !== 'profileUnavailable') setHasStarted(true);
 
   useEffect(() => {
     void hideAsync();
   }, []);
 
-  if (!hasStarted) return <StartupScreen />;
+  const pendingScreen = phase === 'profileUnavailable' ? <ProfileUnavailableScreen /> : <StartupScreen />;
 
   return (
     <ConfirmProvider>
-      <PortalHost>
-        <ScreenStack>
-          <Stack.Screen name="index" options={{ animation: 'none' }} />
-          <Stack.Protected guard={session.phase === 'signedOut'} redirectTo="/">
-            <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
-          </Stack.Protected>
-          <Stack.Protected guard={session.phase === 'needsProfile'} redirectTo="/">
-            <Stack.Screen name="(onboarding)" options={{ animation: 'fade' }} />
-          </Stack.Protected>
-          <Stack.Protected guard={role === 'designer'} redirectTo="/">
-            <Stack.Screen name="designer" />
-          </Stack.Protected>
-          <Stack.Protected guard={role === 'rep'} redirectTo="/">
-            <Stack.Screen name="rep" />
-          </Stack.Protected>
-          <Stack.Protected guard={role !== null} redirectTo="/">
-            <Stack.Screen name="(shared)" />
-          </Stack.Protected>
-        </ScreenStack>
-        {role !== null && <AccountEffects />}
-      </PortalHost>
+      <PortalHost>{hasStarted ? <GuardedRoutes /> : pendingScreen}</PortalHost>
     </ConfirmProvider>
+  );
+}
+
+/** Gives each session phase its routes. A route that the phase does not allow redirects to the index route. */
+function GuardedRoutes(): ReactNode {
+  const session = useSession();
+  const role = session.phase === 'ready' ? session.user.role : null;
+
+  return (
+    <>
+      <ScreenStack>
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
+        <Stack.Protected guard={session.phase === 'signedOut'} redirectTo="/">
+          <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={session.phase === 'needsProfile'} redirectTo="/">
+          <Stack.Screen name="(onboarding)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'designer'} redirectTo="/">
+          <Stack.Screen name="designer" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'rep'} redirectTo="/">
+          <Stack.Screen name="rep" />
+        </Stack.Protected>
+        <Stack.Protected guard={role !== null} redirectTo="/">
+          <Stack.Screen name="(shared)" />
+        </Stack.Protected>
+      </ScreenStack>
+      <RouteEffects />
+      {role !== null && <AccountEffects />}
+    </>
   );
 }

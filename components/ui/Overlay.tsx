@@ -10,7 +10,7 @@ import { spacing } from '@/theme/tokens';
 
 interface OverlayProps {
   placement: 'flex-end' | 'center';
-  /** Called on a backdrop press, hardware back and the screen reader's escape gesture. */
+  /** Called on a backdrop press, hardware back, a change of route and the screen reader's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -34,7 +34,7 @@ export function Overlay({ placement, onClose, children }: OverlayProps): ReactNo
   }, []);
 
   return (
-    <Portal>
+    <Portal onClose={onClose}>
       <Animated.View
         entering={FadeIn.duration(160)}
         exiting={FadeOut.duration(160)}

@@ -1,25 +1,39 @@
-import { useLayoutEffect, useId, type ReactNode } from 'react';
+import { use, useLayoutEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { SessionContext } from '@/contexts/SessionContext';
+
+interface Layer {
+  content: ReactNode;
+  onClose: () => void;
+}
+
 // Sheets and dialogs render here instead of in a native Modal. iOS cannot present two sibling Modals, nor a
 // picker while a Modal is dismissing, and a Modal would cover toasts.
-const useLayers = create<ReadonlyMap<string, ReactNode>>(() => new Map());
+const useLayers = create<ReadonlyMap<string, Layer>>(() => new Map());
 
-function setLayer(id: string, content: ReactNode): void {
-  useLayers.setState((layers) => new Map(layers).set(id, content), true);
+function setLayer(id: string, layer: Layer): void {
+  useLayers.setState((layers) => new Map(layers).set(id, layer), true);
 }
 
 function removeLayer(id: string): void {
   useLayers.setState((layers) => new Map([...layers].filter(([layerId]) => layerId !== id)), true);
 }
 
-/** Renders `children` in the host, above earlier portals. They read the host's contexts, not the caller's. */
-export function Portal({ children }: { children: ReactNode }): ReactNode {
+/** Asks the owner of each open sheet and dialog to close it. */
+export function closePortals(): void {
+  for (const { onClose } of useLayers.getState().values()) onClose();
+}
+
+/** Renders `children` in the host, above earlier portals. They read the host's contexts, except the session. */
+export function Portal({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
   const id = useId();
+  // A layer outlives its owner by one render, in which the host's session may already be signed out.
+  const session = use(SessionContext);
   useLayoutEffect(() => {
-    setLayer(id, children);
-  }, [id, children]);
+    setLayer(id, { content: <SessionContext value={session}>{children}</SessionContext>, onClose });
+  }, [id, session, children, onClose]);
   useLayoutEffect(
     () => () => {
       removeLayer(id);
@@ -37,7 +51,7 @@ export function PortalHost({ children }: { children: ReactNode }): ReactNode {
       <View aria-hidden={layers.length > 0} collapsable={false} style={styles.fill}>
         {children}
       </View>
-      {layers.map(([id, content], index) => {
+      {layers.map(([id, { content }], index) => {
         const isTopLayer = index === layers.length - 1;
         return (
           <View

@@ -93,3 +93,12 @@ test('the deletion confirmation names the points that will be lost', async () =>
 
   expect(await screen.findByText('Your 1,250 GRAIN points will be lost.')).toBeOnTheScreen();
 });
+
+test('a rep who deletes the account returns to Welcome', async () => {
+  await renderApp({ account: await createRep(server, { balance: 20 }), initialUrl: '/rep/settings' });
+
+  await pressText('Delete my account and data');
+  await pressControl('Delete account');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
