@@ -6,10 +6,13 @@ import { useCurrentUser } from '@/contexts/SessionContext';
 import { NOTIFICATION_EVENTS, type PushData } from '@/domain/notification';
 import { markEntryRead } from '@/repositories/notifications';
 
+import { useOpenTab } from './useOpenTab';
+
 /** Returns the function that marks an inbox entry read and opens what it is about. */
 export function useOpenNotification(): (notification: Omit<PushData, 'userId'>) => void {
   const { firebase } = useBindings();
   const { role } = useCurrentUser();
+  const openTab = useOpenTab();
 
   return useCallback(
     ({ notificationId, event, refId }) => {
@@ -23,13 +26,13 @@ export function useOpenNotification(): (notification: Omit<PushData, 'userId'>) 
           router.push(`/${role}/proposals/${refId}`);
           break;
         case 'feed':
-          router.dismissTo('/rep/feed');
+          openTab('/rep/feed');
           break;
         case 'wallet':
-          router.dismissTo('/rep/wallet');
+          openTab('/rep/wallet');
           break;
       }
     },
-    [firebase, role],
+    [firebase, openTab, role],
   );
 }

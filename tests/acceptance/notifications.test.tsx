@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
@@ -121,6 +122,20 @@ test('a push opens its proposal from a cold start, above Home', async () => {
   expect(await screen.findByText('My projects')).toBeOnTheScreen();
 });
 
+test('a launch link survives a profile that loads only after a reconnection', async () => {
+  const { designer, id } = await createProposal(server, { spec: '75 × 300 mm' });
+  const app = await renderApp({ account: designer });
+  await screen.findByText('My projects');
+  await app.goOffline();
+  await AsyncStorage.removeItem(`mirror:${designer.id}:users/${designer.id}`);
+  await app.restartApp({ initialUrl: `/designer/proposals/${id}` });
+  await screen.findByText('Waiting for a connection');
+
+  await app.goOnline();
+
+  expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
+});
+
 test('a push that arrives in the foreground offers to open its proposal', async () => {
   const { designer, id } = await createProposal(server, { spec: '75 × 300 mm' });
   const app = await renderApp({ account: designer });
@@ -128,6 +143,31 @@ test('a push that arrives in the foreground offers to open its proposal', async 
 
   await app.receivePush(buildProposalPush(designer.id, id));
   await pressText('View');
+
+  expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
+});
+
+test('a recharge push opens the wallet from another tab', async () => {
+  const rep = await createRep(server);
+  const app = await renderApp({ account: rep });
+  await screen.findByText('Project feed');
+
+  await app.openPush({
+    title: 'Recharge confirmed',
+    body: '',
+    data: { notificationId: 'entry-0', userId: rep.id, event: 'recharge_confirmed', refId: 'entry-0' },
+  });
+
+  expect(await screen.findByText('Points wallet')).toBeOnTheScreen();
+});
+
+test('a push closes the sheet of the screen that it covers', async () => {
+  const { designer, id } = await createProposal(server, { spec: '75 × 300 mm' });
+  const app = await renderApp({ account: designer, initialUrl: '/designer/settings' });
+  await pressText('Delete my account and data');
+  await screen.findByText('Delete your account?');
+
+  await app.openPush(buildProposalPush(designer.id, id));
 
   expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
 });
