@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'kr.gyeol.app';
+const KOREAN_APP_NAME = '결';
 
 // Native resources cannot read theme/tokens.ts. These repeat its primary and background colours.
 const PRIMARY_COLOR = '#17594A';
@@ -27,11 +28,13 @@ const config: ExpoConfig = {
       },
     },
     ko: {
+      android: { app_name: KOREAN_APP_NAME },
       ios: {
+        CFBundleDisplayName: KOREAN_APP_NAME,
         NSPhotoLibraryUsageDescription:
           '선택한 사진을 프로젝트와 제안에 첨부하기 위해 사진 접근 권한이 필요해요.',
         NSPhotoLibraryAddUsageDescription:
-          '선택한 이미지를 사진 앱에 저장하기 위해 사진 추가 권한이 필요해요.',
+          '선택한 이미지를 사진첩에 저장하기 위해 사진 추가 권한이 필요해요.',
       },
     },
   },
@@ -58,7 +61,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
