@@ -18,7 +18,6 @@ export interface RoleTab {
   name: string;
   label: string;
   icon: TabIconName;
-  badgeCount?: number;
 }
 
 /** The tab navigator of one role. Render it from the `_layout` of the tabs, with the first as its `anchor`. */
@@ -34,7 +33,6 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
         headerShown: false,
         sceneStyle: { backgroundColor: colors.background },
         tabBarLabelPosition: 'below-icon',
-        tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.like, color: colors.surface }],
         tabBarStyle: [
           styles.bar,
           {
@@ -45,7 +43,7 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
         ],
       }}
     >
-      {tabs.map(({ name, label, icon, badgeCount = 0 }) => (
+      {tabs.map(({ name, label, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -63,7 +61,6 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
                 {label}
               </Typography>
             ),
-            tabBarBadge: badgeCount > 0 ? badgeCount : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}
@@ -81,5 +78,4 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
 const styles = StyleSheet.create({
   bar: { paddingTop: 2, borderTopWidth: 1, elevation: 0 },
   label: { fontSize: 11, lineHeight: 16 },
-  badge: { fontSize: 11, fontWeight: '700' },
 });
