@@ -23,6 +23,9 @@ declare global {
 }
 
 export async function createBrowserBindings(): Promise<AppBindings> {
+  // Wraps Korean between words, as the app does on iOS.
+  document.body.style.wordBreak = 'keep-all';
+
   const device: DeviceBindings = {
     networkMonitor,
     filePicker,
