@@ -5,11 +5,18 @@ interface ExpoOptions extends Omit<ProcessOptions, 'env'> {
   isInteractive?: boolean;
 }
 
-/** Gyeol uses none of Expo's hosted services, so the CLI runs offline and needs no account. */
+/**
+ * Gyeol uses none of Expo's hosted services, so the CLI runs offline and needs no account.
+ * Expo Go on an iPhone accepts only a signed-in CLI, which needs `EXPO_OFFLINE=0`.
+ */
 export function runExpo(
   expoArguments: string[],
   { isInteractive = false, ...options }: ExpoOptions,
 ): Promise<void> {
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: String(!isInteractive) };
+  const env = {
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: String(!isInteractive),
+  };
   return runProcess('expo', expoArguments, { ...options, env });
 }

@@ -24,7 +24,10 @@ function printInstructions(isLoopbackOnly: boolean): void {
   for (const { email, description } of TEST_LOGINS)
     console.log(`  ${email.padEnd(emailWidth)}  ${description}`);
   console.log(`\nBrowser preview: ${getLoopbackUrl('app')}`);
-  if (!isLoopbackOnly) console.log(`Phone on the same network, in Expo Go: ${getPhoneUrls().join(' or ')}`);
+  if (!isLoopbackOnly) {
+    console.log(`Phone on the same network, in Expo Go: ${getPhoneUrls().join(' or ')}`);
+    console.log('  An iPhone also needs an Expo account: see docs/device-checks.md.');
+  }
   console.log('Back office: npm run operator\nPress Ctrl-C to stop.\n');
 }
 
