@@ -120,7 +120,7 @@ export function defineTransactionCallable<Name extends CallableName, Models exte
   ): Promise<CallableOutput<Name>> {
     assertSignedIn(login);
     const input = parseInput(name, data);
-    return context.firestore.runTransaction(async (transaction) => {
+    const runSteps = async (transaction: Transaction): Promise<CallableOutput<Name>> => {
       const references = [
         context.collections.users.doc(login.userId),
         ...getReferences(context, input, login.userId),
@@ -130,7 +130,9 @@ export function defineTransactionCallable<Name extends CallableName, Models exte
       assertAccess(login, user, role);
       const caller = { ...login, user } as Caller;
       return execute(context, { transaction, input, caller }, documents as Documents<Models>);
-    });
+    };
+    // One caller's concurrent transactions lock the same documents, and can abort each other until all give up.
+    return context.callerMutex.runExclusive(login.userId, () => context.firestore.runTransaction(runSteps));
   }
   return Object.assign(handleRequest, { callableName: name });
 }

@@ -72,5 +72,6 @@ export function createCollections(firestore: Firestore): Collections {
   const collections = mapValues(COLLECTION_SCHEMAS, (schema: z.ZodType<object>, name) =>
     getTypedCollection(firestore, name, schema),
   );
+  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-assertion -- tsc rejects the return without it: mapValues loses the type of each key.
   return collections as Collections;
 }

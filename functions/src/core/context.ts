@@ -4,6 +4,7 @@ import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import type { ServerBindings } from '../bindings';
 import { createCollections, type Collections } from './collections';
+import { createKeyedMutex, type KeyedMutex } from './keyed-mutex';
 
 export interface Clock {
   /** Epoch milliseconds. */
@@ -17,6 +18,8 @@ export interface ServerContext {
   collections: Collections;
   bindings: ServerBindings;
   clock: Clock;
+  /** Keyed by user id, within this instance. */
+  callerMutex: KeyedMutex;
 }
 
 /** Defers the context to the first invocation, because a deploy loads the functions without their secrets. */
@@ -24,5 +27,12 @@ export type ContextProvider = () => ServerContext;
 
 export function createServerContext(app: App, bindings: ServerBindings, clock: Clock = Date): ServerContext {
   const firestore = getFirestore(app);
-  return { firestore, auth: getAuth(app), collections: createCollections(firestore), bindings, clock };
+  return {
+    firestore,
+    auth: getAuth(app),
+    collections: createCollections(firestore),
+    bindings,
+    clock,
+    callerMutex: createKeyedMutex(),
+  };
 }

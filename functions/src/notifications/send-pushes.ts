@@ -74,6 +74,7 @@ async function removeDeadToken(context: ServerContext, token: string): Promise<v
   });
 }
 
+/** A failure is only logged, because a retry would send the whole batch again. */
 export async function recordPushes(context: ServerContext, receipt: PushReceipt): Promise<void> {
   if (receipt.notificationIds.length === 0) return;
   const batch = context.firestore.batch();
@@ -81,6 +82,10 @@ export async function recordPushes(context: ServerContext, receipt: PushReceipt)
   for (const notificationId of receipt.notificationIds) {
     batch.update(context.collections.notifications.doc(notificationId), { pushedAt, isPushPending: false });
   }
-  await batch.commit();
-  await Promise.all(receipt.deadTokens.map((token) => removeDeadToken(context, token)));
+  try {
+    await batch.commit();
+    await Promise.all(receipt.deadTokens.map((token) => removeDeadToken(context, token)));
+  } catch (error) {
+    logFailure('recordPushes', error, { messageCount: receipt.notificationIds.length });
+  }
 }
