@@ -1,10 +1,11 @@
 import { Image, type ImageContentFit, type ImageLoadEventData } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useImageUri } from '@/hooks/useImageUri';
+import { useIsOffline } from '@/hooks/useIsOffline';
 
 interface StoredImageProps {
   /** A storage path or an HTTPS URL. */
@@ -33,6 +34,10 @@ export function StoredImage({
   const thumbnailUri = useImageUri(thumbnailPath);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const isMissing = uri === null || uri === failedUri;
+  const isOffline = useIsOffline();
+
+  // A signed URL is cached, so the download that failed offline has the same URI after reconnecting.
+  useEffect(() => (isOffline ? () => setFailedUri(null) : undefined), [isOffline]);
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }, style]}>

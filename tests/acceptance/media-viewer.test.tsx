@@ -62,6 +62,22 @@ test('the full-screen viewer saves the image that it shows', async () => {
   );
 });
 
+function queryFrontImages() {
+  return screen.container.queryAll(({ props }) => String(props.recyclingKey).endsWith('/front.jpg'));
+}
+
+test('an image whose download failed offline loads again after reconnecting', async () => {
+  const { app } = await openProposal();
+  await waitFor(() => expect(queryFrontImages()).toHaveLength(1));
+  await app.goOffline();
+  for (const image of queryFrontImages()) await fireEvent(image, 'error', { nativeEvent: {} });
+  await waitFor(() => expect(queryFrontImages()).toHaveLength(0));
+
+  await app.goOnline();
+
+  await waitFor(() => expect(queryFrontImages()).toHaveLength(1));
+});
+
 /** Opens a project whose only file is the PDF `평면도 1층 #2.PDF`. */
 async function openProjectWithPdf() {
   const designer = await createDesigner(server);
