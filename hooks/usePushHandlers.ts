@@ -24,12 +24,12 @@ export function usePushHandlers(): void {
   const handleOpen = useEffectEvent(({ data }: PushMessage) => {
     if (data.userId === user.id) openNotification(data);
   });
-  const handleReceive = useEffectEvent(({ title, data }: PushMessage) => {
-    if (data.userId !== user.id) return;
+  const handleReceive = useEffectEvent((message: PushMessage) => {
+    if (message.data.userId !== user.id) return;
     showToast({
       tone: 'info',
-      message: title,
-      action: { label: t('inbox.view'), onPress: () => openNotification(data) },
+      message: message.title,
+      action: { label: t('inbox.view'), onPress: () => handleOpen(message) },
     });
   });
 
