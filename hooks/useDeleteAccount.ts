@@ -6,17 +6,17 @@ import { endLogin } from '@/repositories/auth';
 import { deleteAccount } from '@/repositories/users';
 
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-import { useDiscardLocalWork } from './useDiscardLocalWork';
+import { useDiscardAllDrafts } from './useDiscardAllDrafts';
 
 export function useDeleteAccount(): AsyncAction<[]> {
   const { t } = useTranslation();
   const { firebase } = useBindings();
   const showToast = useToast();
-  const discardLocalWork = useDiscardLocalWork();
+  const discardAllDrafts = useDiscardAllDrafts();
 
   return useAsyncAction(async () => {
     await deleteAccount(firebase);
-    await Promise.all([endLogin(firebase), discardLocalWork()]);
+    await Promise.all([endLogin(firebase), discardAllDrafts()]);
     showToast({ message: t('settings.deletion.done') });
   });
 }

@@ -7,7 +7,7 @@ import { endLogin } from '@/repositories/auth';
 import { registerPushToken } from '@/repositories/users';
 
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-import { useUnsyncedWork } from './useUnsyncedWork';
+import { useUnsyncedDraftCount } from './useUnsyncedDraftCount';
 
 /** Signs out after clearing the push token, so the phone's next user gets none of this account's pushes. */
 export function useSignOut(): AsyncAction<[]> {
@@ -15,7 +15,7 @@ export function useSignOut(): AsyncAction<[]> {
   const { firebase } = useBindings();
   const session = useSession();
   const confirm = useConfirm();
-  const unsyncedDraftCount = useUnsyncedWork();
+  const unsyncedDraftCount = useUnsyncedDraftCount();
 
   function confirmSignOut(): Promise<boolean> {
     return confirm({
