@@ -49,29 +49,33 @@ export function getTypedCollection<Model extends object>(
   });
 }
 
-const COLLECTION_SCHEMAS = {
-  users: userSchema,
-  projects: storedProjectSchema,
-  media: projectMediaSchema,
-  feedIndex: feedIndexEntrySchema,
-  projectStats: storedProjectStatsSchema,
-  proposals: storedProposalSchema,
-  proposalQuotas: proposalQuotaSchema,
-  blocks: blockSchema,
-  wallets: walletSchema,
-  ledger: storedLedgerEntrySchema,
-  notifications: storedInboxEntrySchema,
-};
-
 /** The collections that several features share. A feature's own one comes from `getTypedCollection`. */
-export type Collections = {
-  [Name in keyof typeof COLLECTION_SCHEMAS]: TypedCollection<z.output<(typeof COLLECTION_SCHEMAS)[Name]>>;
-};
+export interface Collections {
+  users: TypedCollection<z.output<typeof userSchema>>;
+  projects: TypedCollection<z.output<typeof storedProjectSchema>>;
+  media: TypedCollection<z.output<typeof projectMediaSchema>>;
+  feedIndex: TypedCollection<z.output<typeof feedIndexEntrySchema>>;
+  projectStats: TypedCollection<z.output<typeof storedProjectStatsSchema>>;
+  proposals: TypedCollection<z.output<typeof storedProposalSchema>>;
+  proposalQuotas: TypedCollection<z.output<typeof proposalQuotaSchema>>;
+  blocks: TypedCollection<z.output<typeof blockSchema>>;
+  wallets: TypedCollection<z.output<typeof walletSchema>>;
+  ledger: TypedCollection<z.output<typeof storedLedgerEntrySchema>>;
+  notifications: TypedCollection<z.output<typeof storedInboxEntrySchema>>;
+}
 
 export function createCollections(firestore: Firestore): Collections {
-  const collections = mapValues(COLLECTION_SCHEMAS, (schema: z.ZodType<object>, name) =>
-    getTypedCollection(firestore, name, schema),
-  );
-  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-assertion -- tsc rejects the return without it: mapValues loses the type of each key.
-  return collections as Collections;
+  return {
+    users: getTypedCollection(firestore, 'users', userSchema),
+    projects: getTypedCollection(firestore, 'projects', storedProjectSchema),
+    media: getTypedCollection(firestore, 'media', projectMediaSchema),
+    feedIndex: getTypedCollection(firestore, 'feedIndex', feedIndexEntrySchema),
+    projectStats: getTypedCollection(firestore, 'projectStats', storedProjectStatsSchema),
+    proposals: getTypedCollection(firestore, 'proposals', storedProposalSchema),
+    proposalQuotas: getTypedCollection(firestore, 'proposalQuotas', proposalQuotaSchema),
+    blocks: getTypedCollection(firestore, 'blocks', blockSchema),
+    wallets: getTypedCollection(firestore, 'wallets', walletSchema),
+    ledger: getTypedCollection(firestore, 'ledger', storedLedgerEntrySchema),
+    notifications: getTypedCollection(firestore, 'notifications', storedInboxEntrySchema),
+  };
 }
