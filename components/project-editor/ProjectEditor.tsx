@@ -48,7 +48,7 @@ export function ProjectEditor({ projectId, stored }: ProjectEditorProps): ReactN
   const categoriesInUse = useCategoriesInUse(isPublished ? draft.id : null);
   const { control } = form;
 
-  function publish(): void {
+  function submitProject(): void {
     Keyboard.dismiss();
     const areAttachmentsReady = attachments.validate();
     form.submit('publish', (content) => {
@@ -67,7 +67,7 @@ export function ProjectEditor({ projectId, stored }: ProjectEditorProps): ReactN
           isPublished={isPublished}
           hint={hint}
           submission={submission}
-          onPublish={publish}
+          onPublish={submitProject}
           onSaveDraft={() => form.submit('draft', () => saveDraft.run())}
         />
       }
