@@ -1,7 +1,8 @@
-import { attemptAsync, omit, pickBy } from 'es-toolkit';
+import { attemptAsync, difference, omit, pickBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { isUploaded, listFilePaths, type Attachment } from '@/domain/attachment';
+import type { Draft } from '@/domain/draft';
 import type { AttachmentFiles } from '@/services/drafts/attachment-files';
 
 import type { DraftStore } from './draft-store';
@@ -49,7 +50,7 @@ export class UploadQueue {
         const runningCount = Object.values(transfers).filter((transfer) => transfer !== 'failed').length;
         if (runningCount >= MAX_CONCURRENT_UPLOAD_COUNT) return;
         const isPending = !(attachment.item.storagePath in transfers) && !isUploaded(attachment, Date.now());
-        if (isPending) void this.uploadAttachment(draft.id, attachment);
+        if (isPending) void this.uploadAttachment(draft, attachment);
       }
     }
   }
@@ -58,7 +59,10 @@ export class UploadQueue {
     this.transfers.setState((transfers) => omit(transfers, [storagePath]), true);
   }
 
-  private async uploadAttachment(draftId: string, attachment: Attachment): Promise<void> {
+  private async uploadAttachment(
+    { id: draftId, submittedPaths }: Draft,
+    attachment: Attachment,
+  ): Promise<void> {
     const { storagePath } = attachment.item;
     const { runCount } = this;
     this.transfers.setState({ [storagePath]: 0 });
@@ -71,7 +75,7 @@ export class UploadQueue {
     const isRemoved = !this.store
       .getDraft(draftId)
       ?.attachments.some(({ item }) => item.storagePath === storagePath);
-    if (isRemoved) void this.files.removeUploads(listFilePaths(attachment.item));
+    if (isRemoved) void this.files.removeUploads(difference(listFilePaths(attachment.item), submittedPaths));
     else if (error === null) this.store.patchAttachments(draftId, [storagePath], { uploadedAt: Date.now() });
 
     // An upload that began before the last reconnection failed with the old connection, and starts again.

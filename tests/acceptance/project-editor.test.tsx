@@ -215,7 +215,7 @@ test('a duplicate is a new draft with its own copies of the files', async () => 
   const { id, designer } = await createOpenProject(server);
   const app = await renderApp({ account: designer, initialUrl: `/designer/projects/${id}` });
   await pressControl('More actions');
-  await pressControl(/^Duplicate/);
+  await pressControl(/Duplicate/);
   await waitForUpload('File 1');
 
   await pressControl('Save draft');

@@ -5,11 +5,11 @@ import { sortBy } from 'es-toolkit';
 import { readQuery } from '@/functions/src/core/reads';
 
 import type { TestServer } from '../server/test-server';
-import { fillField, pressControl } from './user-actions';
+import { fillField, pressControl, pressText } from './user-actions';
 
 export async function addProjectFiles(source = 'Site photos') {
   await pressControl('Add drawings or photos');
-  await pressControl(new RegExp(`^${source}`));
+  await pressText(source);
 }
 
 export function waitForUpload(fileName: string) {
