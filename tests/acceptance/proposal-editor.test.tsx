@@ -37,9 +37,10 @@ async function openEditor({ balance = 25, ...content }: Partial<ProjectContent> 
 /** The proposal is charged for, but the connection is cut before the reply, and the app is then killed. */
 async function restartAfterLostReply() {
   const { project, rep, app, editorUrl } = await openEditor();
+  await pressControl('Send');
   app.dropResponses('functions');
   app.dropResponses('firestore');
-  await sendAndConfirm();
+  await pressControl('Send for 10 points');
   await waitFor(async () => expect(await getWalletBalance(server, rep.id)).toBe(15));
   await app.goOffline();
   await app.restartApp({ initialUrl: editorUrl });
