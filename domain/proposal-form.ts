@@ -102,6 +102,7 @@ function readFields(values: ProposalValues, context: z.RefinementCtx): ProposalF
   for (const { path, message } of description.error?.issues ?? []) {
     context.addIssue({ code: 'custom', path, message });
   }
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod ignores the result once an issue is added.
   if (pricing === null || !description.success) return z.NEVER;
   return { ...description.data, ...pricing };
 }

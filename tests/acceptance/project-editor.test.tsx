@@ -15,6 +15,7 @@ import {
 import { renderApp } from '../support/app/render-app';
 import { fillField, pickDate, pressControl } from '../support/app/user-actions';
 import { createDesigner } from '../support/server/accounts';
+import { applyEdit } from '../support/server/arrangements';
 import { createOpenProject, createProposal } from '../support/server/marketplace';
 import { getProject } from '../support/server/queries';
 import { getEmulatorServer } from '../support/server/test-server';
@@ -189,6 +190,17 @@ test('Save changes updates an open project', async () => {
 
   await screen.findByText('Project updated');
   expect(await getProject(server, project.id)).toMatchObject({ title: 'Seongsu bakery', mediaCount: 1 });
+});
+
+test('changes cannot be saved over an edit that another device made to the open project', async () => {
+  const project = await createOpenProject(server);
+  await renderApp({ account: project.designer, initialUrl: `/designer/projects/${project.id}/edit` });
+  await fillField('Title', 'This phone');
+
+  await applyEdit(server, project, { title: 'Other phone' });
+
+  expect(await screen.findByRole('button', { name: 'Keep as new draft' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
 });
 
 test('a category that has proposals cannot be deselected', async () => {
