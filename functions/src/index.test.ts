@@ -1,6 +1,7 @@
 import { CALLABLE_INPUT_SCHEMAS } from '@/domain/callables';
 import rootManifest from '@/package.json';
 
+import functionsLockfile from '../package-lock.json';
 import functionsManifest from '../package.json';
 
 /** Loads the entry point as a deploy does: without any release variable or secret. */
@@ -31,4 +32,8 @@ test('the entry point exports the sign-in page, the triggers and the schedules',
 
 test('a deploy installs the library versions that the tests run', () => {
   expect(rootManifest.devDependencies).toMatchObject(functionsManifest.dependencies);
+});
+
+test('the lockfile of the functions matches their package.json', () => {
+  expect(functionsLockfile.packages[''].dependencies).toEqual(functionsManifest.dependencies);
 });
