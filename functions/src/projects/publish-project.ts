@@ -1,10 +1,8 @@
-import { DAY_MS, getSeoulDate } from '@/domain/calendar-date';
 import { CodedError } from '@/domain/errors';
-import { LIMITS } from '@/domain/limits';
 
 import { assertAccountActive, defineCallable } from '../core/callable';
 import { assertOwnedBy } from '../core/ownership';
-import { getRateLimitCollection } from '../core/rate-limits';
+import { incrementDailyCount } from '../core/rate-limits';
 import { readDocuments } from '../core/reads';
 import { countProposals } from '../proposals/project-stats';
 import {
@@ -22,13 +20,10 @@ export const publishProject = defineCallable('publishProject', 'designer', async
   const designerId = caller.userId;
   const revision = buildRevision(input, designerId);
   const now = context.clock.now();
-  const rateLimitReference = getRateLimitCollection(context).doc(
-    `publish_${designerId}_${getSeoulDate(now)}`,
-  );
 
   const previousMedia = await context.firestore.runTransaction(async (transaction) => {
-    const [[designer, project, rateLimit], storedMedia] = await Promise.all([
-      readDocuments(transaction, [users.doc(designerId), projects.doc(projectId), rateLimitReference]),
+    const [[designer, project], storedMedia] = await Promise.all([
+      readDocuments(transaction, [users.doc(designerId), projects.doc(projectId)]),
       readProjectMedia(context, transaction, projectId),
     ]);
     assertAccountActive(designer);
@@ -39,11 +34,7 @@ export const publishProject = defineCallable('publishProject', 'designer', async
       throw new CodedError('already-published', `Project ${projectId} is already ${project.status}.`);
     }
 
-    const publishCount = rateLimit?.count ?? 0;
-    if (publishCount >= LIMITS.publishesPerDay) {
-      throw new CodedError('publish-limit', `The limit is ${LIMITS.publishesPerDay} publishes per day.`);
-    }
-    transaction.set(rateLimitReference, { count: publishCount + 1, expiresAt: now + DAY_MS });
+    await incrementDailyCount(context, transaction, 'publish', designerId);
     transaction.set(projectStats.doc(projectId), {
       ...countProposals([]),
       id: projectId,

@@ -1,7 +1,5 @@
 import type { CallableInput } from '@/domain/callables';
-import { DAY_MS, getSeoulDate } from '@/domain/calendar-date';
 import { CodedError } from '@/domain/errors';
-import { LIMITS } from '@/domain/limits';
 import type { User } from '@/domain/user';
 
 import { defineCallable } from '../core/callable';
@@ -9,7 +7,7 @@ import type { ServerContext } from '../core/context';
 import { hashText } from '../core/hash-text';
 import { assertOwnedBy } from '../core/ownership';
 import { isProjectVisibleToRep } from '../core/project-visibility';
-import { getRateLimitCollection } from '../core/rate-limits';
+import { incrementDailyCount } from '../core/rate-limits';
 import { readDocument, readDocuments } from '../core/reads';
 import { getReports, mailReport, type Report } from './reports';
 
@@ -34,17 +32,10 @@ async function getAuthorId(
 /** Resolves to `false` when the same report exists. */
 function storeReport(context: ServerContext, report: Report): Promise<boolean> {
   const reportReference = getReports(context).doc(report.id);
-  const limitReference = getRateLimitCollection(context).doc(
-    `report_${report.reporterId}_${getSeoulDate(report.createdAt)}`,
-  );
   return context.firestore.runTransaction(async (transaction) => {
-    const [existingReport, rateLimit] = await readDocuments(transaction, [reportReference, limitReference]);
+    const [existingReport] = await readDocuments(transaction, [reportReference]);
     if (existingReport !== null) return false;
-    const count = (rateLimit?.count ?? 0) + 1;
-    if (count > LIMITS.reportsPerDay) {
-      throw new CodedError('report-limit', `The limit is ${LIMITS.reportsPerDay} reports a day.`);
-    }
-    transaction.set(limitReference, { count, expiresAt: report.createdAt + DAY_MS });
+    await incrementDailyCount(context, transaction, 'report', report.reporterId);
     transaction.create(reportReference, report);
     return true;
   });
