@@ -1,4 +1,4 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { IconName } from '@/constants/icons';
 
 import { createRequiredContext } from './create-required-context';
 
@@ -8,7 +8,7 @@ export interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   variant?: 'default' | 'danger';
-  icon?: keyof typeof Ionicons.glyphMap;
+  icon?: IconName;
 }
 
 /** Resolves to false on Cancel, a backdrop press or hardware back. */

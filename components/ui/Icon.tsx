@@ -1,10 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode, ComponentProps } from 'react';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import type { ReactNode } from 'react';
 
+import iconFont from '@/assets/fonts/icons.ttf';
+import { ICON_GLYPHS, type IconName } from '@/constants/icons';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ForegroundTone } from '@/theme/tokens';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type { IconName };
+
+const Glyph = createIconSet(ICON_GLYPHS, 'gyeol-icons', iconFont);
 
 interface IconProps {
   name: IconName;
@@ -17,5 +21,5 @@ interface IconProps {
 /** Decorative: the control or the text beside it carries the accessible label. */
 export function Icon({ name, size = 20, tone = 'default', color }: IconProps): ReactNode {
   const { foregrounds } = useTheme();
-  return <Ionicons name={name} size={size} color={color ?? foregrounds[tone]} aria-hidden />;
+  return <Glyph name={name} size={size} color={color ?? foregrounds[tone]} aria-hidden />;
 }
