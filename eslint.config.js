@@ -32,12 +32,12 @@ const importZones = [
   {
     target: './functions',
     from: toPaths([
-      ...APP_DIRECTORIES.filter((name) => !['domain', 'locales'].includes(name)),
+      ...APP_DIRECTORIES.filter((name) => !['domain', 'locales', 'theme'].includes(name)),
       'dev',
       'tests',
       'benchmarks',
     ]),
-    message: 'functions/ shares only domain/ and locales/ with the app.',
+    message: 'functions/ shares only domain/, locales/ and theme/ with the app.',
   },
 ];
 

@@ -11,7 +11,6 @@ import { profileSchema, PUSH_PLATFORMS } from './user';
 export const FUNCTIONS_REGION = 'asia-northeast3';
 
 export const REPORT_REASONS = ['spam', 'inappropriate', 'fraud', 'copyright', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
 
 const languageSchema = z.enum(LANGUAGES);
 const comparedProposalIdsSchema = z.array(idSchema).min(1).max(LIMITS.comparedProposalCount);

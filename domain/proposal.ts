@@ -26,7 +26,6 @@ export const coverageSchema = z.strictObject({
   area: createDecimalSchema(0.0001, LIMITS.quantity, LIMITS.coverageDecimals),
   unit: z.enum(AREA_UNITS),
 });
-export type Coverage = z.output<typeof coverageSchema>;
 
 /** What a rep writes. */
 export const proposalContentSchema = z.strictObject({

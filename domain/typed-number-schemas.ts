@@ -25,5 +25,5 @@ export const krwTextSchema = z.string().transform((text, context): number | null
   const result = parseKrwText(text);
   if ('amount' in result) return result.amount;
   context.addIssue({ code: 'custom', message: encodeValidationMessage(result.error) });
-  return z.NEVER;
+  return null;
 });

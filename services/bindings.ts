@@ -89,7 +89,7 @@ export type SharedMimeType =
 
 export interface DocumentService {
   /** Renders `html` on A4 pages and resolves to the URI of the PDF. */
-  printToPdf(html: string, orientation: 'portrait' | 'landscape'): Promise<string>;
+  printToPdf(html: string): Promise<string>;
   shareFile(localUri: string, mime: SharedMimeType): Promise<void>;
   /** Opens the file in the phone's viewer. */
   openPdf(localUri: string): Promise<void>;

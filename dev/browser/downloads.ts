@@ -16,8 +16,8 @@ export const photoLibrary: PhotoLibrary = {
 
 /** A page cannot write a PDF, so a printed document stays HTML, and sharing it opens the print dialog. */
 export const documentService: DocumentService = {
-  printToPdf(html, orientation) {
-    const pageStyle = `<style>@page { size: A4 ${orientation}; }</style>`;
+  printToPdf(html) {
+    const pageStyle = '<style>@page { size: A4; }</style>';
     return Promise.resolve(
       URL.createObjectURL(new Blob([html, pageStyle], { type: 'text/html;charset=utf-8' })),
     );

@@ -3,14 +3,14 @@ import type { DocumentService, SharedMimeType } from '@/services/bindings';
 import type { MemoryFileStorage } from './memory-file-storage';
 
 export class FakeDocumentService implements DocumentService {
-  readonly printedDocuments: { html: string; orientation: 'portrait' | 'landscape' }[] = [];
+  readonly printedDocuments: { html: string }[] = [];
   readonly sharedFiles: { uri: string; mime: SharedMimeType; content: Buffer }[] = [];
   readonly openedPdfUris: string[] = [];
 
   constructor(private readonly fileStorage: MemoryFileStorage) {}
 
-  printToPdf(html: string, orientation: 'portrait' | 'landscape'): Promise<string> {
-    this.printedDocuments.push({ html, orientation });
+  printToPdf(html: string): Promise<string> {
+    this.printedDocuments.push({ html });
     return Promise.resolve(`file:///printed/${this.printedDocuments.length}.pdf`);
   }
 

@@ -6,7 +6,7 @@ import type { DocumentService, SharedMimeType } from '../bindings';
 import { PAGE_MARGIN_POINTS } from '../exports/document-styles';
 
 /** In points, at 72 to the inch. */
-const A4_SIZES = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
+const A4_SIZE = { width: 595, height: 842 };
 
 const IOS_MARGINS = {
   top: PAGE_MARGIN_POINTS,
@@ -23,8 +23,8 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedMimeType, string> = {
 };
 
 export const documentService: DocumentService = {
-  async printToPdf(html, orientation) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZES[orientation], margins: IOS_MARGINS });
+  async printToPdf(html) {
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE, margins: IOS_MARGINS });
     return uri;
   },
   shareFile: (localUri, mime) =>

@@ -44,7 +44,7 @@ async function shareExport(
 
 /** Prints `html`, and shares the PDF as `fileName` in place of the random name that printing gives it. */
 export async function sharePdf(bindings: ExportBindings, html: string, fileName: string): Promise<void> {
-  const printedUri = await bindings.documentService.printToPdf(html, 'portrait');
+  const printedUri = await bindings.documentService.printToPdf(html);
   await shareExport(bindings, fileName, 'application/pdf', (key) =>
     bindings.fileStorage.importFile(printedUri, key),
   );

@@ -1,19 +1,9 @@
 import { escape } from 'es-toolkit';
 
 import type { Language } from '@/domain/catalog';
+import { themes } from '@/theme/tokens';
 
-/** functions/ cannot import theme/, so this repeats the light palette. */
-const COLORS = {
-  heroStart: '#0C2F28',
-  heroEnd: '#2A7A63',
-  background: '#F7F5F0',
-  surface: '#FFFFFF',
-  border: '#E5E0D6',
-  text: '#1B211E',
-  mutedText: '#5F665F',
-  primary: '#17594A',
-  cream: '#F6E9C9',
-};
+const { colors } = themes.light;
 
 export interface CardLink {
   label: string;
@@ -36,8 +26,8 @@ function renderLink({ label, url }: CardLink, style: string): string {
 
 /** The sign-in mail and its landing page. Styles are inline, because mail programs drop style sheets. */
 export function renderCard({ language, appName, heading, body, action, footnote, footerLink }: Card): string {
-  const actionStyle = `display:block;padding:15px 16px;border-radius:14px;background:${COLORS.primary};color:${COLORS.surface};font-size:16px;font-weight:700;text-align:center;text-decoration:none`;
-  const footerStyle = `display:inline-block;margin-top:12px;padding:12px 16px;color:${COLORS.primary};font-weight:700`;
+  const actionStyle = `display:block;padding:15px 16px;border-radius:14px;background:${colors.primary};color:${colors.surface};font-size:16px;font-weight:700;text-align:center;text-decoration:none`;
+  const footerStyle = `display:inline-block;margin-top:12px;padding:12px 16px;color:${colors.primary};font-weight:700`;
   return `<!doctype html>
 <html lang="${language}">
 <head>
@@ -46,18 +36,18 @@ export function renderCard({ language, appName, heading, body, action, footnote,
 <meta name="robots" content="noindex">
 <title>${escape(heading)} · ${escape(appName)}</title>
 </head>
-<body style="margin:0;background:${COLORS.background}">
-<div style="max-width:420px;margin:0 auto;padding:48px 20px;color:${COLORS.text};font:15px/22px -apple-system,'Apple SD Gothic Neo',Roboto,'Malgun Gothic',sans-serif;word-break:keep-all;text-align:center">
-<div style="overflow:hidden;border:1px solid ${COLORS.border};border-radius:24px;background:${COLORS.surface};text-align:left">
-<div style="padding:56px 24px 24px;background:${COLORS.primary};background-image:linear-gradient(135deg,${COLORS.heroStart},${COLORS.primary} 55%,${COLORS.heroEnd});color:${COLORS.cream};font-size:30px;font-weight:800;line-height:36px">
-<svg width="54" height="54" viewBox="-30 -30 60 60" fill="none" stroke="${COLORS.cream}" stroke-width="5.4" stroke-linecap="round" aria-hidden="true" style="display:block;margin-bottom:8px"><path d="M-27-14.5c9-7 17-6 27-1.5s18 5.5 27-1.5M-27 1.5c9-7 17-6 27-1.5s18 5.5 27-1.5M-27 17.5c9-7 17-6 27-1.5s18 5.5 27-1.5"/></svg>
+<body style="margin:0;background:${colors.background}">
+<div style="max-width:420px;margin:0 auto;padding:48px 20px;color:${colors.text};font:15px/22px -apple-system,'Apple SD Gothic Neo',Roboto,'Malgun Gothic',sans-serif;word-break:keep-all;text-align:center">
+<div style="overflow:hidden;border:1px solid ${colors.border};border-radius:24px;background:${colors.surface};text-align:left">
+<div style="padding:56px 24px 24px;background:${colors.primary};background-image:linear-gradient(135deg,${colors.heroStart},${colors.primary} 55%,${colors.heroEnd});color:${colors.logoMark};font-size:30px;font-weight:800;line-height:36px">
+<svg width="54" height="54" viewBox="-30 -30 60 60" fill="none" stroke="${colors.logoMark}" stroke-width="5.4" stroke-linecap="round" aria-hidden="true" style="display:block;margin-bottom:8px"><path d="M-27-14.5c9-7 17-6 27-1.5s18 5.5 27-1.5M-27 1.5c9-7 17-6 27-1.5s18 5.5 27-1.5M-27 17.5c9-7 17-6 27-1.5s18 5.5 27-1.5"/></svg>
 ${escape(appName)}
 </div>
 <div style="padding:24px">
 <h1 style="margin:0 0 8px;font-size:23px;font-weight:800;line-height:29px">${escape(heading)}</h1>
 <p style="margin:0 0 24px">${escape(body)}</p>
 ${renderLink(action, actionStyle)}
-<p style="margin:20px 0 0;color:${COLORS.mutedText};font-size:13px;line-height:19px">${escape(footnote)}</p>
+<p style="margin:20px 0 0;color:${colors.textMuted};font-size:13px;line-height:19px">${escape(footnote)}</p>
 </div>
 </div>
 ${footerLink ? renderLink(footerLink, footerStyle) : ''}
