@@ -12,6 +12,9 @@ const EMULATOR_PORT_NAMES = (Object.keys(PORT_OFFSETS) as PortName[]).filter((na
 const ROUTINE_OUTPUT =
   /^[i✔┌│├└]|^\s*$|Emulator Hub|reserved ports|^Issues\?|request verification passed|Debugger listening|For help, see/;
 
+/** Auth sends no mail. It logs each verification and password reset link as a progress line instead. */
+const AUTH_LINK_OUTPUT = /follow this link: /;
+
 interface EmulatorOptions {
   /** The interface that Auth, Firestore and Functions listen on. Defaults to loopback. */
   host?: string;
@@ -23,6 +26,10 @@ interface EmulatorOptions {
 
 function printMail({ recipients, subject, links }: ReceivedMail): void {
   console.log([`Mail to ${recipients.join(', ')}: ${subject}`, ...links].join('\n  '));
+}
+
+function printOutput(line: string): void {
+  if (AUTH_LINK_OUTPUT.test(line) || !ROUTINE_OUTPUT.test(line)) console.log(line);
 }
 
 /**
@@ -47,7 +54,7 @@ export async function startEmulators({
     host,
     isParallel,
     onOutput: (line) => {
-      if (isInteractive && !ROUTINE_OUTPUT.test(line)) console.log(line);
+      if (isInteractive) printOutput(line);
     },
   });
   applyEmulatorEnvironment();
