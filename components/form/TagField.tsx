@@ -21,6 +21,9 @@ interface TagFieldProps<TValues extends FieldValues, TOutput> extends Controlled
   icon?: IconName;
 }
 
+/** A comma, unless it may be the thousands separator of a number such as 1,200. */
+const TAG_SEPARATOR = /(?<!\d),|,(?=\D)/;
+
 /** The chips on screen and the text that is still in the input. */
 interface TagEntry {
   tags: string[];
@@ -48,6 +51,14 @@ export function TagField<TValues extends FieldValues, TOutput>({
     setValue(getEntryValue(entry));
   }
 
+  function changeText(typedText: string): void {
+    const segments = typedText.split(TAG_SEPARATOR);
+    updateEntry({
+      tags: normalizeTags([...tags, ...segments.slice(0, -1)]),
+      text: (segments.at(-1) ?? '').trimStart(),
+    });
+  }
+
   function addTag(): void {
     updateEntry({ tags: value, text: '' });
   }
@@ -63,9 +74,7 @@ export function TagField<TValues extends FieldValues, TOutput>({
         returnKeyType="done"
         submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}
         isInvalid={fieldProps.error !== undefined}
-        onChangeText={(typedText) => {
-          updateEntry({ tags, text: typedText });
-        }}
+        onChangeText={changeText}
         onSubmitEditing={addTag}
         onBlur={markTouched}
         suffix={

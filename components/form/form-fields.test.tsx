@@ -96,6 +96,18 @@ test('TagField submits text that was typed but not added', async () => {
   expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ brands: ['Doldam'] }));
 });
 
+test.each([
+  ['Doldam, Haneul,Onggi', ['Doldam', 'Haneul', 'Onggi']],
+  ['Slab 1,200, Slab 600', ['Slab 1,200', 'Slab 600']],
+])('TagField splits %j into the tags %j', async (text, brands) => {
+  const onSubmit = await renderForm();
+  await userEvent.type(screen.getByLabelText('Brands'), text);
+
+  await pressButton('Submit');
+
+  expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ brands }));
+});
+
 test('TagField adds a repeated tag once', async () => {
   await renderForm();
   await userEvent.type(screen.getByLabelText('Brands'), 'Doldam', { submitEditing: true });
