@@ -80,7 +80,7 @@ function SendBar({
       error={getError()}
       messageAction={
         needsPoints
-          ? { label: t('proposalEditor.openWallet'), onPress: () => router.push('/rep/wallet') }
+          ? { label: t('proposalEditor.openWallet'), onPress: () => router.push('/rep/points') }
           : undefined
       }
     >

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { LoadableList } from '@/components/data/LoadableList';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -24,14 +25,15 @@ function areInSameMonth(entry: LedgerEntry, otherEntry: LedgerEntry | undefined)
   return otherEntry !== undefined && isSameMonth(entry.createdAt, otherEntry.createdAt);
 }
 
-export function WalletScreen(): ReactNode {
+export function WalletScreen({ hasBackButton = false }: { hasBackButton?: boolean }): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const ledger = useLedger(filter === 'all' ? null : filter);
+  const titles = { title: t('wallet.title'), caption: t('wallet.caption') };
 
   return (
     <ScreenFrame
-      header={<TabHeader title={t('wallet.title')} caption={t('wallet.caption')} hidesBalance />}
+      header={hasBackButton ? <ScreenHeader {...titles} /> : <TabHeader {...titles} hidesBalance />}
       banner={<ConnectionBanner loadable={ledger} />}
     >
       <LoadableList

@@ -73,6 +73,16 @@ test('acceptance check 5: Send with 5 points shows "Not enough points" and sends
   expect(await getProjectProposals(server, project.id)).toEqual([]);
 });
 
+test('Back returns from the wallet to the proposal being written', async () => {
+  await openEditor({ balance: 5 });
+  await pressControl('Open wallet');
+  await screen.findByText('Points wallet');
+
+  await pressControl('Back');
+
+  expect(await screen.findByDisplayValue('Celadon brick')).toBeVisible();
+});
+
 test('acceptance check 12: in airplane mode the feed shows its saved projects, and Send is disabled', async () => {
   await createOpenProject(server, { title: 'Seongsu loft' });
   const app = await renderApp({ account: await createRep(server) });

@@ -7,6 +7,7 @@ const transfer = { screen: 'recharge-transfer', account: 'rep', path: '/rep/rech
 export const scenarios: Scenario[] = [
   ...withGenericStates(wallet),
   { ...wallet, state: 'empty', account: 'rep-empty' },
+  { ...wallet, state: 'from-editor', account: 'rep-no-points', path: '/rep/points' },
   { ...wallet, state: 'scrolled', steps: (app) => app.scrollBy(2000) },
 
   ...withGenericStates(packages),
