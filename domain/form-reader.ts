@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { parseDecimal } from './typed-number-schemas';
+import { isDecimalInAnyUnit, parseDecimal, type NumberUnit } from './typed-number-schemas';
 import { encodeValidationMessage } from './validation';
 
 /** Parses one field, or reports its issues at `path` and returns `undefined`. */
@@ -20,17 +20,16 @@ export function createFieldReader(context: z.RefinementCtx): FieldReader {
 }
 
 /** Parses the text of a number field of `unit`, and applies `schema` to the number. Blank text is `null`. */
-export function createDecimalTextSchema(
-  unit: Parameters<typeof parseDecimal>[1],
-  schema: z.ZodNumber,
-): z.ZodType<number | null> {
+export function createDecimalTextSchema(unit: NumberUnit, schema: z.ZodNumber): z.ZodType<number | null> {
   return z
     .string()
     .transform((text, context) => {
       if (text.trim() === '') return null;
       const value = parseDecimal(text, unit);
-      if (value === null)
-        context.addIssue({ code: 'custom', message: encodeValidationMessage('invalidNumber') });
+      if (value === null) {
+        const messageKey = isDecimalInAnyUnit(text) ? 'unitMismatch' : 'invalidNumber';
+        context.addIssue({ code: 'custom', message: encodeValidationMessage(messageKey) });
+      }
       return value;
     })
     .pipe(schema.nullable());

@@ -28,7 +28,12 @@ test('publishing needs no budget, dates or quantity', () => {
 });
 
 test('a field that does not parse does not hide the other errors', () => {
-  const values = buildValues({ title: '  ', region: null, budgetMin: '1억 2천', notes: '문의 010-2000-0000' });
+  const values = buildValues({
+    title: '  ',
+    region: null,
+    budgetMin: '1억 2천',
+    notes: '문의 010-2000-0000',
+  });
 
   expect(listErrors(values)).toEqual([
     'budgetMin ambiguousAmount',
@@ -39,7 +44,9 @@ test('a field that does not parse does not hide the other errors', () => {
 });
 
 test('budgets typed in different ways are compared as amounts', () => {
-  expect(listErrors(buildValues({ budgetMin: '3천만', budgetMax: '2,000,000' }))).toEqual(['budgetMax budgetOrder']);
+  expect(listErrors(buildValues({ budgetMin: '3천만', budgetMax: '2,000,000' }))).toEqual([
+    'budgetMax budgetOrder',
+  ]);
 });
 
 test('a draft may be empty', () => {
@@ -47,14 +54,15 @@ test('a draft may be empty', () => {
 });
 
 test('a draft must stay within the limits', () => {
-  expect(projectDraftFormSchema.safeParse(buildValues({ title: 'a'.repeat(81) })).error?.issues).toMatchObject([
-    { path: ['title'], message: 'tooLong:80' },
-  ]);
+  expect(
+    projectDraftFormSchema.safeParse(buildValues({ title: 'a'.repeat(81) })).error?.issues,
+  ).toMatchObject([{ path: ['title'], message: 'tooLong:80' }]);
 });
 
 test.each([
   [{ quantity: '2.5', unit: 'ea' as const }, 'quantity wholeNumberRequired'],
-  [{ quantity: '15평' }, 'quantity invalidNumber'],
+  [{ quantity: '15평' }, 'quantity unitMismatch'],
+  [{ quantity: 'about 15' }, 'quantity invalidNumber'],
   [{ location: '홀 바닥' }, 'quantity required'],
   [{ quantity: '50', lossPercent: '51' }, 'lossPercent tooLarge:50'],
 ])('the requirement %j gives the error "%s"', (tile, expectedError) => {
@@ -62,9 +70,13 @@ test.each([
 });
 
 test('a quantity may be typed with its unit, and a blank loss is 0', () => {
-  const content = projectPublishFormSchema.parse(buildValuesWithTile({ quantity: '1,200.5 ㎡', lossPercent: '' }));
+  const content = projectPublishFormSchema.parse(
+    buildValuesWithTile({ quantity: '1,200.5 ㎡', lossPercent: '' }),
+  );
 
-  expect(content.quantityRequirements).toEqual({ tile: { quantity: 1200.5, unit: 'm2', lossPercent: 0, location: '' } });
+  expect(content.quantityRequirements).toEqual({
+    tile: { quantity: 1200.5, unit: 'm2', lossPercent: 0, location: '' },
+  });
 });
 
 test('the quantity of a deselected category is not saved', () => {
@@ -74,7 +86,10 @@ test('the quantity of a deselected category is not saved', () => {
 });
 
 test('saved content returns from the form unchanged', () => {
-  const content = projectDraftFormSchema.parse({ ...buildValuesWithTile({ quantity: '1234.56' }), budgetMax: '1.2억' });
+  const content = projectDraftFormSchema.parse({
+    ...buildValuesWithTile({ quantity: '1234.56' }),
+    budgetMax: '1.2억',
+  });
 
   expect(projectDraftFormSchema.parse(toProjectValues(content))).toEqual(content);
 });

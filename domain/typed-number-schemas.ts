@@ -12,11 +12,18 @@ const UNIT_SUFFIXES = {
   percent: /%$/,
 };
 
+export type NumberUnit = keyof typeof UNIT_SUFFIXES;
+
 /** Parses a decimal number as typed in a field of `unit`. Text that names a different unit gives `null`. */
-export function parseDecimal(text: string, unit: keyof typeof UNIT_SUFFIXES): number | null {
+export function parseDecimal(text: string, unit: NumberUnit): number | null {
   const numberText = text.normalize('NFKC').trim().replace(UNIT_SUFFIXES[unit], '').trim();
   if (!/\d/.test(numberText) || !DECIMAL_NUMBER.test(numberText)) return null;
   return Number(numberText.replaceAll(',', ''));
+}
+
+/** Whether `text` is a decimal number, alone or followed by any known unit. */
+export function isDecimalInAnyUnit(text: string): boolean {
+  return (Object.keys(UNIT_SUFFIXES) as NumberUnit[]).some((unit) => parseDecimal(text, unit) !== null);
 }
 
 /** Turns the text of a money field into won, or into `null` when it is blank. Pipe it into the field's schema. */

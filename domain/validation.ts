@@ -8,6 +8,7 @@ export const VALIDATION_CODES = [
   'tooLarge',
   'tooManyDecimals',
   'invalidNumber',
+  'unitMismatch',
   'invalidAmount',
   'ambiguousAmount',
   'invalidDate',
