@@ -11,8 +11,8 @@ import { useOpenNotification } from './useOpenNotification';
 
 const SIGNED_IN_SEGMENTS: (string | undefined)[] = ['designer', 'rep', '(shared)', 'legal'];
 
-/** Opens a tapped push, and shows a push that arrives in the foreground as a toast. */
-export function usePushHandlers(): void {
+/** Opens a tapped push after calling `onBeforeOpen`, and shows a push that arrives in the foreground as a toast. */
+export function usePushHandlers(onBeforeOpen: () => void): void {
   const { t } = useTranslation();
   const { pushService } = useBindings();
   const user = useCurrentUser();
@@ -22,7 +22,9 @@ export function usePushHandlers(): void {
   const hasReachedHome = SIGNED_IN_SEGMENTS.includes(useSegments()[0]);
 
   const handleOpen = useEffectEvent(({ data }: PushMessage) => {
-    if (data.userId === user.id) openNotification(data);
+    if (data.userId !== user.id) return;
+    onBeforeOpen();
+    openNotification(data);
   });
   const handleReceive = useEffectEvent((message: PushMessage) => {
     if (message.data.userId !== user.id) return;

@@ -9,11 +9,12 @@ import { useSession } from '@/contexts/SessionContext';
 
 import { AccountEffects } from './AccountEffects';
 import { ProfileUnavailableScreen } from './ProfileUnavailableScreen';
-import { RouteEffects } from './RouteEffects';
 import { StartupScreen } from './StartupScreen';
+import { useClosePortals } from './useClosePortals';
 
 export function RootNavigator(): ReactNode {
   const { phase } = useSession();
+  useClosePortals();
 
   // The guards would discard a launch link if they ran before the restored profile is known.
   const [hasStarted, setHasStarted] = useState(false);
@@ -57,7 +58,6 @@ function GuardedRoutes(): ReactNode {
           <Stack.Screen name="(shared)" />
         </Stack.Protected>
       </ScreenStack>
-      <RouteEffects />
       {role !== null && <AccountEffects />}
     </>
   );

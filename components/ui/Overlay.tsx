@@ -10,7 +10,7 @@ import { spacing } from '@/theme/tokens';
 
 interface OverlayProps {
   placement: 'flex-end' | 'center';
-  /** Called on a backdrop press, hardware back, a change of route and the screen reader's escape gesture. */
+  /** Called on a backdrop press, hardware back, `closePortals` and the screen reader's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
