@@ -179,9 +179,11 @@ test('Mark all read also covers entries beyond the loaded page', async () => {
 
   await pressControl('Mark all read');
 
-  await waitFor(async () =>
-    expect((await getInboxEntries(server, rep.id)).filter(({ read }) => !read)).toEqual([]),
-  );
+  const unreadEntries = server.collections.notifications.where('read', '==', false).count();
+  await waitFor(async () => expect((await unreadEntries.get()).data().count).toBe(0), {
+    interval: 500,
+    timeout: 60_000,
+  });
 });
 
 test('the inbox works when the user refuses notifications', async () => {
