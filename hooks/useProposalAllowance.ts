@@ -2,7 +2,7 @@ import { getRemainingProposalCount } from '@/domain/sent-proposals';
 
 import { useBalance } from './useBalance';
 import { useMarketplaceSettings } from './useMarketplaceSettings';
-import { useSentProposals } from './useSentProposals';
+import { useOngoingProposals } from './useOngoingProposals';
 
 /** Each value is `undefined` until it has loaded. */
 export interface ProposalAllowance {
@@ -13,7 +13,7 @@ export interface ProposalAllowance {
 
 /** What a proposal for the project costs the signed-in rep, and how many they may still send. */
 export function useProposalAllowance(projectId: string): ProposalAllowance {
-  const { data: sentProposals } = useSentProposals();
+  const { data: sentProposals } = useOngoingProposals();
   return {
     cost: useMarketplaceSettings().data?.proposalCost,
     balance: useBalance().data,

@@ -9,7 +9,7 @@ import { getRemainingProposalCount, isProposalProjectOpen } from '@/domain/sent-
 import { withdrawProposal } from '@/repositories/proposals';
 
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-import { useSentProposals } from './useSentProposals';
+import { useOngoingProposals } from './useOngoingProposals';
 
 /** Asks for confirmation, naming the refund and how many proposals remain, and then withdraws. */
 export function useWithdrawProposal(): AsyncAction<[Proposal]> {
@@ -17,7 +17,7 @@ export function useWithdrawProposal(): AsyncAction<[Proposal]> {
   const { firebase } = useBindings();
   const confirm = useConfirm();
   const showToast = useToast();
-  const { data: sentProposals } = useSentProposals();
+  const { data: sentProposals } = useOngoingProposals();
 
   function describeWithdrawal(proposal: Proposal): string {
     const refundText =

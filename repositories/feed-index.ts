@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import * as z from 'zod';
 
@@ -7,6 +7,7 @@ import type { Category, Region } from '@/domain/catalog';
 import {
   getFeedCategories,
   getFeedRegionChunks,
+  isInRepRegions,
   rankFeedEntries,
   type FeedFilter,
   type FeedRep,
@@ -41,30 +42,68 @@ function createChunkSource(
   );
 }
 
-/** The first `maxCount` entries in feed order, reported whenever the server has confirmed every chunk. */
+/**
+ * The first `maxCount` entries in feed order, reported whenever the server has confirmed every chunk that they need.
+ * Other regions rank below the rep's own, so their chunks are read only while the own regions leave the page short.
+ */
 function listenToIndex(
   context: SourceContext,
   { rep, filter, maxCount }: FeedQuery,
   observer: SourceObserver<FeedIndexEntry[]>,
 ): () => void {
-  const regionChunks = getFeedRegionChunks(rep, filter);
-  const entriesByChunk = new Map<Region[], FeedIndexEntry[]>();
-  const stopFunctions = regionChunks.map((regions) =>
-    createChunkSource(getFeedCategories(rep, filter), regions, maxCount).listen(context, {
-      onData: (entries) => {
-        entriesByChunk.set(regions, entries);
-        if (entriesByChunk.size < regionChunks.length) return;
-        observer.onData(rankFeedEntries([...entriesByChunk.values()].flat(), rep).slice(0, maxCount));
-      },
-      onCacheSnapshot: () => {
-        entriesByChunk.delete(regions);
-        observer.onCacheSnapshot();
-      },
-      onError: observer.onError,
-    }),
+  const [ownChunks, otherChunks] = partition(getFeedRegionChunks(rep, filter), (regions) =>
+    regions.some((region) => isInRepRegions({ region }, rep)),
   );
+  const entriesByChunk = new Map<Region[], FeedIndexEntry[]>();
+  const stopFunctionsByChunk = new Map<Region[], () => void>();
+
+  function startChunk(regions: Region[]): void {
+    if (stopFunctionsByChunk.has(regions)) return;
+    const stopListener = createChunkSource(getFeedCategories(rep, filter), regions, maxCount).listen(
+      context,
+      {
+        onData: (entries) => {
+          entriesByChunk.set(regions, entries);
+          reportEntries();
+        },
+        onCacheSnapshot: () => {
+          entriesByChunk.delete(regions);
+          observer.onCacheSnapshot();
+        },
+        onError: observer.onError,
+      },
+    );
+    stopFunctionsByChunk.set(regions, stopListener);
+  }
+
+  function stopChunk(regions: Region[]): void {
+    stopFunctionsByChunk.get(regions)?.();
+    stopFunctionsByChunk.delete(regions);
+    entriesByChunk.delete(regions);
+  }
+
+  /** The ranked entries of `chunks`, or `null` until the server has confirmed each of them. */
+  function getEntries(chunks: Region[][]): FeedIndexEntry[] | null {
+    if (!chunks.every((regions) => entriesByChunk.has(regions))) return null;
+    return rankFeedEntries(
+      chunks.flatMap((regions) => entriesByChunk.get(regions) ?? []),
+      rep,
+    );
+  }
+
+  function reportEntries(): void {
+    const ownEntries = getEntries(ownChunks);
+    if (ownEntries === null) return;
+    const isPageFull = ownEntries.length >= maxCount;
+    otherChunks.forEach(isPageFull ? stopChunk : startChunk);
+    const entries = isPageFull ? ownEntries : getEntries([...ownChunks, ...otherChunks]);
+    if (entries !== null) observer.onData(entries.slice(0, maxCount));
+  }
+
+  // A filter for another region has no own chunk.
+  (ownChunks.length > 0 ? ownChunks : otherChunks).forEach(startChunk);
   return () => {
-    for (const stopListener of stopFunctions) stopListener();
+    [...ownChunks, ...otherChunks].forEach(stopChunk);
   };
 }
 

@@ -15,7 +15,7 @@ import { useCurrentUser } from '@/contexts/SessionContext';
 import { isInRepRegions, type FeedFilter } from '@/domain/feed';
 import type { Project } from '@/domain/project';
 import { useProjectFeed } from '@/hooks/useProjectFeed';
-import { useSentProposals } from '@/hooks/useSentProposals';
+import { useOngoingProposals } from '@/hooks/useOngoingProposals';
 import { spacing } from '@/theme/tokens';
 
 import { FeedCard } from './FeedCard';
@@ -35,7 +35,7 @@ export function FeedScreen(): ReactNode {
   };
   const isFiltered = filter.category !== null || filter.region !== null;
   const feed = useProjectFeed(filter);
-  const { data: proposals } = useSentProposals();
+  const { data: proposals } = useOngoingProposals();
   const proposalCounts = useMemo(
     () =>
       countBy(proposals?.filter(({ status }) => status !== 'withdrawn') ?? [], ({ projectId }) => projectId),

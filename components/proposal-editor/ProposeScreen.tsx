@@ -6,8 +6,8 @@ import { EditorPlaceholder } from '@/components/form/EditorPlaceholder';
 import { findProposalDraft } from '@/domain/draft';
 import { withData } from '@/hooks/loadable';
 import { useDraftState } from '@/hooks/useDraftState';
+import { useLoadedSentProposals } from '@/hooks/useLoadedSentProposals';
 import { useRepProject, type RepProject } from '@/hooks/useRepProject';
-import { useSentProposals } from '@/hooks/useSentProposals';
 
 import { ProposalEditor } from './ProposalEditor';
 
@@ -15,7 +15,7 @@ import { ProposalEditor } from './ProposalEditor';
 export function ProposeScreen({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
   const project = useRepProject(projectId);
-  const sentProposals = useSentProposals();
+  const sentProposals = useLoadedSentProposals();
   const isHydrated = useDraftState((state) => state.isHydrated);
   const hasLocalDraft = useDraftState(
     ({ draftsById }) => findProposalDraft(Object.values(draftsById), projectId) !== undefined,

@@ -20,7 +20,7 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRepProject, type RepProject } from '@/hooks/useRepProject';
-import { useSentProposals } from '@/hooks/useSentProposals';
+import { useOngoingProposals } from '@/hooks/useOngoingProposals';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/tokens';
 
@@ -69,7 +69,7 @@ function RepProjectDetails({ project }: { project: RepProject }): ReactNode {
   const { formatDate, formatRelativeTime } = useFormatters();
   const today = useToday();
   const [isReportOpen, setIsReportOpen] = useState(false);
-  const proposals = useSentProposals().data?.filter(({ projectId }) => projectId === project.id) ?? [];
+  const proposals = useOngoingProposals().data?.filter(({ projectId }) => projectId === project.id) ?? [];
 
   return (
     <DetailHeader hero={<ProjectCarousel project={project} />}>
