@@ -50,6 +50,7 @@ export function InboxScreen(): ReactNode {
       banner={<ConnectionBanner loadable={inbox} />}
     >
       <LoadableList
+        testID="inbox-list"
         loadable={inbox}
         skeleton={<RowSkeleton count={6} />}
         empty={

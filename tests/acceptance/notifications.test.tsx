@@ -6,8 +6,9 @@ import { getRecordedPushes } from '@/dev/functions/recorded-pushes';
 import type { InboxEntry } from '@/domain/notification';
 import { renderApp } from '@/tests/support/app/render-app';
 import { createTestDevice } from '@/tests/support/app/test-device';
-import { pressControl, pressText } from '@/tests/support/app/user-actions';
+import { pressControl, pressText, scrollList } from '@/tests/support/app/user-actions';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
+import { createBulkDataServer, createInboxEntries } from '@/tests/support/server/bulk-data';
 import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { getInboxEntries, getUser } from '@/tests/support/server/queries';
 import { getEmulatorServer } from '@/tests/support/server/test-server';
@@ -171,6 +172,24 @@ test('a push closes the sheet of the screen that it covers', async () => {
 
   expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
 });
+
+test('an inbox of 5,000 entries is read one page at a time, and only visible rows are mounted', async () => {
+  const bulkServer = createBulkDataServer();
+  const rep = await createRep(bulkServer);
+  await createInboxEntries(bulkServer, rep.id, 5000);
+  const app = await renderApp({
+    account: rep,
+    projectId: bulkServer.projectId,
+    initialUrl: '/notifications',
+  });
+  await screen.findByText('Project 0 is open for proposals.');
+  expect(app.countDocumentReads('notifications')).toBe(30);
+
+  await scrollList('inbox-list', 2500);
+
+  expect(await screen.findByText('Project 30 is open for proposals.')).toBeOnTheScreen();
+  expect(screen.queryByText('Project 0 is open for proposals.')).toBeNull();
+}, 120_000);
 
 test('Mark all read also covers entries beyond the loaded page', async () => {
   const rep = await createRep(server);

@@ -183,6 +183,14 @@ describe('a restored login', () => {
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
+  test('reaches Home with its saved projects before any server has answered', async () => {
+    const app = await startWithSavedProject();
+
+    await app.restartApp({ shouldDropResponses: true });
+
+    expect(await screen.findByText('Basement bar')).toBeOnTheScreen();
+  });
+
   test('ends when the server revokes it', async () => {
     const designer = await createDesigner(server);
     const app = await renderApp({ account: designer });

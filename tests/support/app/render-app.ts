@@ -18,6 +18,11 @@ interface LaunchOptions {
   launchPush?: PushMessage;
 }
 
+interface RestartOptions extends LaunchOptions {
+  /** Whether every server accepts the app's connections but never answers. */
+  shouldDropResponses?: boolean;
+}
+
 interface RenderAppOptions extends LaunchOptions {
   /** The account that is already signed in on the phone. */
   account?: { email: string; password: string };
@@ -133,9 +138,11 @@ export async function renderApp({
     },
 
     /** Kills the app and starts it again with the same AsyncStorage, files and fakes. */
-    async restartApp(options: LaunchOptions = {}) {
+    async restartApp({ shouldDropResponses = false, ...options }: RestartOptions = {}) {
       await killApp();
       runningProcess = await startAppProcess(device, projectId);
+      for (const proxy of Object.values(runningProcess.proxies))
+        proxy.shouldDropResponses = shouldDropResponses;
       await launchApp(device, options);
     },
   };

@@ -17,7 +17,7 @@ export function createBulkDataServer(): TestServer {
   return { ...createTestServer(), auth: getEmulatorServer().auth };
 }
 
-async function writeDocuments(server: TestServer, documents: [path: string, fields: object][]) {
+export async function writeDocuments(server: TestServer, documents: [path: string, fields: object][]) {
   for (const batchDocuments of chunk(documents, BATCH_SIZE)) {
     const batch = server.firestore.batch();
     for (const [path, fields] of batchDocuments) batch.set(server.firestore.doc(path), fields);
@@ -72,5 +72,24 @@ export async function createSpendEntries(server: TestServer, repId: string, coun
       { ...entry, projectTitle: `Project ${index}`, createdAt, settledAt: createdAt },
     ];
   });
+  await writeDocuments(server, documents);
+}
+
+/** Creates read inbox entries about "Project 0" to "Project `count` − 1", newest first. */
+export async function createInboxEntries(server: TestServer, userId: string, count: number) {
+  const nowMs = Date.now();
+  const documents = range(count).map((index): [string, object] => [
+    `notifications/bulk-${index}`,
+    {
+      userId,
+      type: 'new_project',
+      event: 'project_published',
+      refId: `bulk-${index}`,
+      textParameters: { projectTitle: `Project ${index}` },
+      read: true,
+      createdAt: new Date(nowMs - index * MINUTE_MS),
+      pushedAt: null,
+    },
+  ]);
   await writeDocuments(server, documents);
 }
