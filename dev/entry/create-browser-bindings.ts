@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 
 import type { AppBindings, DeviceBindings } from '@/services/bindings';
@@ -12,12 +13,13 @@ import { createDevServices, type DevServices } from './create-dev-services';
 
 interface DevControls extends Pick<DevServices, 'mediaStore' | 'pushService'> {
   filePicker: typeof filePicker;
+  router: typeof router;
   signIn(email: string, password: string): Promise<void>;
 }
 
 declare global {
   interface Window {
-    /** Controls the fakes from the browser's console and from screenshot scenarios. */
+    /** Controls the app and its fakes from the browser's console, screenshot scenarios and benchmarks. */
     gyeol: DevControls;
   }
 }
@@ -39,6 +41,7 @@ export async function createBrowserBindings(): Promise<AppBindings> {
     mediaStore: services.mediaStore,
     pushService: services.pushService,
     filePicker,
+    router,
     async signIn(email, password) {
       await signInWithEmailAndPassword(services.firebase.auth, email, password);
     },
