@@ -25,6 +25,27 @@ test('the designer is told of a new proposal, with the rep as its actor', async 
   ]);
 });
 
+test.each([
+  ['sent', false],
+  ['viewed', true],
+] as const)('the entry for a %s proposal has read: %s', async (status, read) => {
+  const { id, designer } = await createProposalWithStatus(server, status);
+
+  await handleProposalChange(server, id);
+
+  expect(await getInboxEntries(server, designer.id)).toMatchObject([{ refId: id, read }]);
+});
+
+test('withdrawing a proposal marks its inbox entry as read', async () => {
+  const proposal = await createProposal(server);
+  await handleProposalChange(server, proposal.id);
+  await withdrawAsRep(proposal);
+
+  await handleProposalChange(server, proposal.id);
+
+  expect(await getInboxEntries(server, proposal.designer.id)).toMatchObject([{ read: true }]);
+});
+
 test('the designer is not told of a proposal that is already withdrawn', async () => {
   const { id, designer } = await createProposalWithStatus(server, 'withdrawn');
 

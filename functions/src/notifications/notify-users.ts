@@ -6,7 +6,7 @@ import { NOTIFICATION_EVENTS, type NotificationEvent, type TextParameters } from
 import { isPushAllowed } from '@/domain/user';
 
 import type { ServerContext } from '../core/context';
-import { readDocuments } from '../core/reads';
+import { readDocument, readDocuments } from '../core/reads';
 import type { StoredInboxEntry } from '../core/stored-schemas';
 import { isActiveRecipient, readRecipients, type Recipient } from './recipients';
 import { recordPushes, sendPushes, type Delivery } from './send-pushes';
@@ -27,11 +27,17 @@ export interface Notice {
   actorId?: string;
 }
 
+type NoticeKey = Pick<Notice, 'userId' | 'event' | 'refId' | 'occurrenceKey'>;
+
+function getEntryId({ userId, event, refId, occurrenceKey = refId }: NoticeKey): string {
+  return `${userId}_${event}_${occurrenceKey}`;
+}
+
 function buildDelivery(notice: Notice, recipient: Recipient, now: number): Delivery {
-  const { userId, event, refId, textParameters, occurrenceKey = refId, actorId = null } = notice;
+  const { userId, event, refId, textParameters, actorId = null } = notice;
   const { type } = NOTIFICATION_EVENTS[event];
   const entry = {
-    id: `${userId}_${event}_${occurrenceKey}`,
+    id: getEntryId(notice),
     userId,
     type,
     event,
@@ -104,4 +110,11 @@ export async function notifyUsers(
   // Only now, so that these writes delay no push.
   await Promise.all(compact(receipts).map((receipt) => recordPushes(context, receipt)));
   return { hasPushFailed: receipts.includes(null) };
+}
+
+/** Marks the inbox entry of `notice` as read. An entry whose push is pending stays unread, so a retry pushes it. */
+export async function markNoticeRead(context: ServerContext, notice: NoticeKey): Promise<void> {
+  const reference = context.collections.notifications.doc(getEntryId(notice));
+  const entry = await readDocument(reference);
+  if (entry !== null && !entry.read && !entry.isPushPending) await reference.update({ read: true });
 }

@@ -3,7 +3,7 @@ import { isLiveProposal } from '@/domain/proposal';
 import type { ServerContext } from '../core/context';
 import { readDocument } from '../core/reads';
 import type { StoredProposal } from '../core/stored-schemas';
-import { notifyUsers, type Notice } from '../notifications/notify-users';
+import { markNoticeRead, notifyUsers, type Notice } from '../notifications/notify-users';
 import { recountProjectStats } from './project-stats';
 
 /** Every notice that the proposal's state implies. `notifyUsers` skips those that were delivered before. */
@@ -39,4 +39,8 @@ export async function handleProposalChange(context: ServerContext, proposalId: s
     notifyUsers(context, buildNotices(proposal)),
     recountProjectStats(context, { id: proposal.projectId, designerId: proposal.designerId }),
   ]);
+  if (proposal.status !== 'sent') {
+    const { id: refId, designerId: userId } = proposal;
+    await markNoticeRead(context, { userId, event: 'proposal_received', refId });
+  }
 }
