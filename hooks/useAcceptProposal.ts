@@ -25,7 +25,7 @@ export function useAcceptProposal(proposal: Proposal, onAccepted: () => void): A
     const message =
       proposal.status === 'accepted'
         ? t('proposals.accept.optionSaved')
-        : t('proposals.accept.done', { category: t(`catalog.category.${proposal.category}`) });
+        : t('proposals.accept.done', { category: t(`catalog.category.${proposal.category}`).toLowerCase() });
     showToast({ tone: 'success', message });
     onAccepted();
   }, 'inline');
