@@ -90,6 +90,7 @@ export const COMMANDS: Record<string, Command> = {
         'targetId',
         'authorId',
         'reason',
+        'details',
       ]),
   },
   cancel: {
