@@ -66,23 +66,25 @@ export function BrandGalleryScreen(): ReactNode {
               onChangeText={(searchText) => setFilter({ ...filter, searchText })}
               placeholder={t('brands.search')}
             />
-            <ChipRow>
-              <Chip
-                role="radio"
-                label={t('common.all')}
-                isSelected={filter.category === null}
-                onPress={() => setFilter({ ...filter, category: null })}
-              />
-              {categories.map((category) => (
-                <CategoryChip
-                  key={category}
+            {categories.length > 0 && (
+              <ChipRow>
+                <Chip
                   role="radio"
-                  category={category}
-                  isSelected={category === filter.category}
-                  onPress={() => setFilter({ ...filter, category })}
+                  label={t('common.all')}
+                  isSelected={filter.category === null}
+                  onPress={() => setFilter({ ...filter, category: null })}
                 />
-              ))}
-            </ChipRow>
+                {categories.map((category) => (
+                  <CategoryChip
+                    key={category}
+                    role="radio"
+                    category={category}
+                    isSelected={category === filter.category}
+                    onPress={() => setFilter({ ...filter, category })}
+                  />
+                ))}
+              </ChipRow>
+            )}
           </View>
         }
         skeleton={<GridSkeleton />}

@@ -117,6 +117,7 @@ function BrandOption({ brand, isSelected, isFull, onPress }: BrandOptionProps): 
       role="checkbox"
       aria-checked={isSelected}
       accessibilityLabel={brand.name}
+      maxLines={2}
       title={brand.name}
       caption={useBrandSummary(brand)}
       leading={<BrandLogo brand={brand} />}

@@ -9,7 +9,7 @@ import { ScreenFrame, type ScreenFrameProps } from '@/components/layout/ScreenFr
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
 import { useTheme } from '@/contexts/ThemeContext';
-import { spacing } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { navigateBack } from '@/utils/navigate-back';
 
 const TITLE_BAR_SCROLL_OFFSET = 150;
@@ -92,7 +92,7 @@ export function DetailFrame({
             />
           )}
         </View>
-        {banner}
+        <View style={!isScrolled && styles.floatingBanner}>{banner}</View>
       </View>
       {typeof children === 'function' ? children(scrollProps) : children}
     </ScreenFrame>
@@ -111,5 +111,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   barBackground: { borderBottomWidth: 1 },
+  floatingBanner: { marginHorizontal: spacing.lg, borderRadius: radius.md, overflow: 'hidden' },
   title: { flex: 1, pointerEvents: 'none' },
 });

@@ -7,7 +7,6 @@ import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { LoadableList } from '@/components/data/LoadableList';
 import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { RowSkeleton } from '@/components/ui/ContentSkeletons';
 import { StatCard } from '@/components/ui/StatCard';
 import { formatNumber } from '@/domain/money';
 import {
@@ -21,6 +20,7 @@ import { useNow } from '@/hooks/useNow';
 import { useSentProposals } from '@/hooks/useSentProposals';
 import { spacing } from '@/theme/tokens';
 
+import { MyProposalsSkeleton } from './MyProposalsSkeleton';
 import { NoProposalsState } from './NoProposalsState';
 import { ProposalGroupCard } from './ProposalGroupCard';
 import { STAGE_APPEARANCES } from './stage-appearances';
@@ -70,7 +70,7 @@ export function MyProposalsScreen(): ReactNode {
             </View>
           ) : null
         }
-        skeleton={<RowSkeleton />}
+        skeleton={<MyProposalsSkeleton />}
         empty={<NoProposalsState stage={selectedStage} onBrowse={() => router.navigate('/rep/feed')} />}
       />
     </ScreenFrame>

@@ -28,7 +28,7 @@ export function DeliverySection({ control, project }: DeliverySectionProps): Rea
   const { t } = useTranslation(undefined, { keyPrefix: 'proposalEditor.delivery' });
   const today = useToday();
   return (
-    <SectionCard icon="car-outline" title={t('title')}>
+    <SectionCard icon="cube-outline" title={t('title')}>
       <DateField control={control} name="deliveryDate" label={t('date')} minimumDate={today} isRequired />
       <DateSuggestions control={control} project={project} today={today} />
       <TextField

@@ -131,7 +131,7 @@ function EarlierProposalRow({
       leading={<ProposalThumbnail proposal={proposal} />}
       title={proposal.productName}
       caption={`${formatUnitPrice(proposal)} · ${proposal.brand}`}
-      isTruncated
+      maxLines={1}
       onPress={() => onSelect(proposal)}
     />
   );

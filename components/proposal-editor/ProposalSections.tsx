@@ -33,7 +33,7 @@ export function ProductSection({ control, project, categories }: ProductSectionP
     requirement && [formatRequirement(requirement), requirement.location].filter(Boolean).join(' · ');
 
   return (
-    <SectionCard icon="cube-outline" title={t('title')}>
+    <SectionCard icon="layers-outline" title={t('title')}>
       <CategoryField
         control={control}
         name="category"

@@ -46,6 +46,7 @@ export function RepContactCard({ proposal }: { proposal: Proposal }): ReactNode 
         leading={<Avatar name={repName} />}
         title={repName}
         caption={repCompany}
+        maxLines={2}
         trailing={
           <View style={styles.buttons}>
             {repPhone !== null && (

@@ -23,8 +23,8 @@ export interface ListRowProps extends Pick<
   /** By default, a pressable row without `trailing` has a chevron. */
   hasChevron?: boolean;
   isDisabled?: boolean;
-  /** Cuts the title and the caption to one line each. */
-  isTruncated?: boolean;
+  /** Cuts the title and the caption to this many lines each. */
+  maxLines?: number;
 }
 
 /** It has no horizontal padding: place it in a card or a sheet. */
@@ -38,25 +38,24 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined && trailing === undefined,
   isDisabled = false,
-  isTruncated = false,
+  maxLines,
   style,
   ...viewProps
 }: ListRowProps): ReactNode {
   const enabledTitleTone = tone === 'danger' ? 'danger' : 'default';
-  const numberOfLines = isTruncated ? 1 : undefined;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
       <View style={styles.titles}>
         <Typography
           variant="bodyStrong"
-          numberOfLines={numberOfLines}
+          numberOfLines={maxLines}
           tone={isDisabled ? 'muted' : enabledTitleTone}
         >
           {title}
         </Typography>
         {caption ? (
-          <Typography variant="caption" numberOfLines={numberOfLines} tone="muted">
+          <Typography variant="caption" numberOfLines={maxLines} tone="muted">
             {caption}
           </Typography>
         ) : null}
