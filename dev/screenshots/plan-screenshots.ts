@@ -2,11 +2,14 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { chunk, partition } from 'es-toolkit';
+
 import type { Preferences } from '@/stores/preferences-store';
 
 import type { Scenario } from './scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const BATCH_SIZE = 4;
 
 interface Variant {
   theme: 'light' | 'dark';
@@ -75,4 +78,13 @@ export async function planScreenshots(filters: string[]): Promise<Screenshot[]> 
   if (screenshots.length === 0)
     throw new Error(`No scenario file or screenshot matches "${filters.join(' ')}".`);
   return screenshots;
+}
+
+/** The screenshots of a batch run concurrently on the same data, so a scenario that writes data runs alone. */
+export function groupIntoBatches(screenshots: Screenshot[]): Screenshot[][] {
+  const [writers, readers] = partition(screenshots, ({ scenario }) =>
+    Boolean(scenario.prepare ?? scenario.changeData ?? scenario.writesData),
+  );
+  const [longText, seedText] = partition(readers, ({ hasLongText }) => hasLongText);
+  return [...chunk(seedText, BATCH_SIZE), ...chunk(longText, BATCH_SIZE), ...chunk(writers, 1)];
 }

@@ -8,6 +8,7 @@ import { runExpo } from '../cli/run-expo';
 import { getPort, LOOPBACK_HOST } from '../emulators/ports';
 
 const EXPORT_DIRECTORY = resolveProjectPath('dev/dist');
+const CACHE_SECONDS = 3600;
 
 export async function exportPreview(): Promise<void> {
   console.log('Exporting the browser preview…');
@@ -18,6 +19,8 @@ export async function exportPreview(): Promise<void> {
 }
 
 export async function servePreview(): Promise<void> {
-  const server = createServer(sirv(EXPORT_DIRECTORY, { single: true, dotfiles: true }));
+  const server = createServer(
+    sirv(EXPORT_DIRECTORY, { single: true, dotfiles: true, maxAge: CACHE_SECONDS }),
+  );
   await once(server.listen(getPort('app'), LOOPBACK_HOST), 'listening');
 }

@@ -17,6 +17,10 @@ export interface Scenario {
   /** Changes the seed before the app opens. No trigger runs, and the seed is restored for the next scenario. */
   prepare?: (firestore: Firestore) => Promise<unknown>;
   steps?: (app: AppDriver) => Promise<void>;
+  /** Changes the data after `steps`, as another device would. */
+  changeData?: (firestore: Firestore) => Promise<unknown>;
+  /** Set it when `steps` write data that other screens show. */
+  writesData?: boolean;
 }
 
 export const NO_PROFILE_ACCOUNT = 'no-profile';

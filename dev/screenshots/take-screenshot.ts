@@ -1,4 +1,5 @@
-import type { Browser, Page } from 'playwright-core';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Browser, CDPSession, Page } from 'playwright-core';
 
 import { createI18n } from '@/locales/create-i18n';
 import type { Preferences } from '@/stores/preferences-store';
@@ -9,31 +10,54 @@ import { AppDriver } from './app-driver';
 import { toStoreEntry, type StorageEntry } from './browser-session';
 import type { Screenshot } from './plan-screenshots';
 
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 40_000;
+/** A file of the export that gives access to the app's storage without starting the app. */
+const BLANK_PATH = '/metadata.json';
 
-async function openPage(browser: Browser, screenshot: Screenshot, login: StorageEntry[]): Promise<Page> {
-  const preferences: Preferences = { themePreference: screenshot.theme, language: screenshot.language };
-  const localStorage = [
-    ...login.filter(({ name }) => name !== 'preferences'),
-    toStoreEntry('preferences', preferences),
-  ];
+/** Opens a page for many screenshots. Reusing it saves starting a renderer and compiling the bundle each time. */
+export async function openPage(browser: Browser): Promise<Page> {
   const page = await browser.newPage({
     baseURL: getLoopbackUrl('app'),
-    viewport: screenshot.viewport,
     deviceScaleFactor: 2,
-    colorScheme: screenshot.theme,
-    locale: screenshot.language,
     timezoneId: 'Asia/Seoul',
     reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: getLoopbackUrl('app'), localStorage }] },
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: screenshot.safeAreaInsets });
+  await page.goto(BLANK_PATH);
   return page;
 }
 
-async function arrangeState(app: AppDriver, { scenario }: Screenshot): Promise<void> {
+/** Stops the app, so that it writes nothing while the next screenshot's data is restored. */
+async function closeApp(page: Page): Promise<void> {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
+  await page.goto(BLANK_PATH);
+}
+
+async function arrangeDevice(
+  page: Page,
+  devTools: CDPSession,
+  screenshot: Screenshot,
+  login: StorageEntry[],
+): Promise<void> {
+  const preferences: Preferences = { themePreference: screenshot.theme, language: screenshot.language };
+  await devTools.send('Storage.clearDataForOrigin', {
+    origin: getLoopbackUrl('app'),
+    storageTypes: 'indexeddb,cache_storage',
+  });
+  await page.evaluate(
+    (entries) => {
+      localStorage.clear();
+      for (const { name, value } of entries) localStorage.setItem(name, value);
+    },
+    [...login, toStoreEntry('preferences', preferences)],
+  );
+  await page.setViewportSize(screenshot.viewport);
+  await page.emulateMedia({ colorScheme: screenshot.theme });
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: screenshot.safeAreaInsets });
+}
+
+async function arrangeState(app: AppDriver, { scenario }: Screenshot, firestore: Firestore): Promise<void> {
   const { page } = app;
   const firestoreUrls = `${getLoopbackUrl('firestore')}/**`;
   if (scenario.state === 'loading') await page.route(firestoreUrls, () => undefined);
@@ -50,6 +74,12 @@ async function arrangeState(app: AppDriver, { scenario }: Screenshot): Promise<v
     await scenario.steps(app);
     await waitForScreen();
   }
+  if (scenario.changeData) {
+    const textBeforeChange = await page.locator('body').innerText();
+    await scenario.changeData(firestore);
+    await page.waitForFunction((text) => document.body.innerText !== text, textBeforeChange);
+    await waitForScreen();
+  }
   if (scenario.state === 'offline') {
     await page.context().setOffline(true);
     await app.waitUntilStill();
@@ -58,11 +88,13 @@ async function arrangeState(app: AppDriver, { scenario }: Screenshot): Promise<v
 
 /** Writes screenshots/<name>.png, also when a step fails or the page throws, and then rejects. */
 export async function takeScreenshot(
-  browser: Browser,
+  page: Page,
   screenshot: Screenshot,
   login: StorageEntry[],
+  firestore: Firestore,
 ): Promise<void> {
-  const page = await openPage(browser, screenshot, login);
+  const devTools = await page.context().newCDPSession(page);
+  await arrangeDevice(page, devTools, screenshot, login);
   const errors: unknown[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error));
   page.on('console', (message) => {
@@ -70,10 +102,15 @@ export async function takeScreenshot(
     if (message.type() === 'error' && /^\w*Error: /.test(message.text())) errors.push(message.text());
   });
 
-  await arrangeState(new AppDriver(page, createI18n(screenshot.language)), screenshot).catch(
+  await arrangeState(new AppDriver(page, createI18n(screenshot.language)), screenshot, firestore).catch(
     (error: unknown) => errors.push(error),
   );
-  await page.screenshot({ path: resolveProjectPath('screenshots', `${screenshot.name}.png`) });
-  await page.close();
+  await page.screenshot({
+    path: resolveProjectPath('screenshots', `${screenshot.name}.png`),
+    animations: 'disabled',
+  });
+  page.removeAllListeners('pageerror').removeAllListeners('console');
+  await closeApp(page);
+  await devTools.detach();
   if (errors.length > 0) throw new Error(errors.map(String).join('\n'));
 }

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { mapValues, memoize } from 'es-toolkit';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import type { Page } from 'playwright-core';
 
 import { assertPortIsFree } from '../cli/preflight';
 import { addCleanup, runScript } from '../cli/run-script';
@@ -19,10 +20,10 @@ import { createEmulatorAdminApp } from '../functions/admin-app';
 import { captureLogin, getAccountEmail, launchBrowser } from '../screenshots/browser-session';
 import { readSnapshot, restoreSnapshot } from '../screenshots/firestore-snapshot';
 import { stretchText } from '../screenshots/long-text';
-import { planScreenshots } from '../screenshots/plan-screenshots';
+import { groupIntoBatches, planScreenshots, type Screenshot } from '../screenshots/plan-screenshots';
 import { exportPreview, servePreview } from '../screenshots/preview-server';
 import { NO_PROFILE_ACCOUNT } from '../screenshots/scenario';
-import { takeScreenshot } from '../screenshots/take-screenshot';
+import { openPage, takeScreenshot } from '../screenshots/take-screenshot';
 import { seedEmulators } from '../seed/seed-emulators';
 import { TEST_PASSWORD } from '../seed/test-logins';
 
@@ -58,19 +59,23 @@ runScript(async () => {
 
   const browser = await launchBrowser();
   const getLogin = memoize((userId: string) => captureLogin(browser, userId));
+  const getPage = memoize<(indexInBatch: number) => Promise<Page>>(() => openPage(browser));
   const failedNames: string[] = [];
-  for (const screenshot of screenshots) {
+  async function runScenario(screenshot: Screenshot, indexInBatch: number): Promise<void> {
     const { account, prepare } = screenshot.scenario;
     try {
-      await restoreSnapshot(firestore, screenshot.hasLongText ? longTextSeed : seed);
       const login = account === undefined ? [] : await getLogin(account);
       await prepare?.(firestore);
-      await takeScreenshot(browser, screenshot, login);
+      await takeScreenshot(await getPage(indexInBatch), screenshot, login, firestore);
       console.log(`screenshots/${screenshot.name}.png`);
     } catch (error) {
       failedNames.push(screenshot.name);
       console.error(`${screenshot.name} failed: ${String(error)}`);
     }
+  }
+  for (const batch of groupIntoBatches(screenshots)) {
+    await restoreSnapshot(firestore, batch.some(({ hasLongText }) => hasLongText) ? longTextSeed : seed);
+    await Promise.all(batch.map(runScenario));
   }
   if (failedNames.length > 0) throw new Error(`These screenshots failed: ${failedNames.join(', ')}`);
 });

@@ -1,3 +1,4 @@
+import { getLoopbackUrl } from '../../emulators/ports';
 import { SEED_PROJECT_IDS } from '../../seed/seed-ids';
 import type { AppDriver } from '../app-driver';
 import { withGenericStates, type Scenario } from '../scenario';
@@ -13,7 +14,11 @@ const propose = {
   path: `/rep/projects/${SEED_PROJECT_IDS.office}/propose`,
 };
 
-async function addProjectFiles(app: AppDriver, source: 'perspective' | 'pdf', paths: string[]): Promise<void> {
+async function addProjectFiles(
+  app: AppDriver,
+  source: 'perspective' | 'pdf',
+  paths: string[],
+): Promise<void> {
   await app.press(app.t('media.attachments.add'));
   await app.pickFiles(app.t(`media.attachments.source.${source}`), paths);
   await app.waitUntilStill();
@@ -40,12 +45,72 @@ async function openConfirmation(app: AppDriver): Promise<void> {
   await app.press(app.t('proposalEditor.send'));
 }
 
+async function changeTitle(app: AppDriver): Promise<void> {
+  await app.fill(app.t('projectEditor.basics.name'), '성수 로프트 오피스 2차');
+  await app.waitUntilStill();
+}
+
+async function sendAndLoseResponse(app: AppDriver): Promise<void> {
+  await app.page.route(`${getLoopbackUrl('functions')}/**/sendProposal`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await openConfirmation(app);
+  await app.press(app.t('proposalEditor.confirm.send', { count: 10 }));
+  await app.findElement(app.t('proposalEditor.alreadySent.view'));
+}
+
+async function leaveUnsyncedDraft(app: AppDriver): Promise<void> {
+  await app.page.context().setOffline(true);
+  await app.press(app.t('projects.newProject'));
+  await changeTitle(app);
+  await app.press(app.t('projectEditor.saveDraft'));
+}
+
 export const scenarios: Scenario[] = [
   ...withGenericStates(editProject),
   { ...editProject, screen: 'project-editor-materials', state: 'content', steps: (app) => app.scrollBy(700) },
-  { ...editProject, state: 'budget', steps: (app) => app.scrollBy(5000) },
-  { ...editProject, state: 'file-dialog', steps: (app) => app.press(app.t('media.attachments.status.uploaded')) },
+  { ...editProject, state: 'budget', steps: (app) => app.scrollTo(app.t('projectEditor.budget.title')) },
+  { ...editProject, state: 'preferences', steps: (app) => app.scrollBy(5000) },
+  {
+    ...editProject,
+    state: 'file-dialog',
+    steps: (app) => app.press(app.t('media.attachments.status.uploaded')),
+  },
   { ...editProject, state: 'gone', path: `/designer/projects/${SEED_PROJECT_IDS.completed}/edit` },
+  {
+    ...editProject,
+    state: 'conflict',
+    steps: changeTitle,
+    changeData: (firestore) =>
+      firestore
+        .doc(`projects/${SEED_PROJECT_IDS.office}`)
+        .update({ notes: '일정 변경', updatedAt: new Date() }),
+  },
+  {
+    ...editProject,
+    state: 'closed',
+    steps: changeTitle,
+    changeData: (firestore) =>
+      firestore.doc(`projects/${SEED_PROJECT_IDS.office}`).update({ status: 'completed' }),
+  },
+  {
+    screen: 'designer-home',
+    account: 'designer',
+    path: '/designer/projects',
+    state: 'unsynced-draft',
+    steps: leaveUnsyncedDraft,
+  },
+  {
+    ...editProject,
+    screen: 'settings-designer',
+    state: 'unsynced-dialog',
+    steps: async (app) => {
+      await changeTitle(app);
+      await app.page.goto('/designer/settings');
+      await app.press(app.t('settings.signOut'));
+    },
+  },
   { ...newProject, state: 'empty' },
   { ...newProject, state: 'invalid', steps: (app) => app.press(app.t('projectEditor.publish')) },
   { ...newProject, state: 'add-dialog', steps: (app) => app.press(app.t('media.attachments.add')) },
@@ -80,7 +145,22 @@ export const scenarios: Scenario[] = [
       await app.press(app.t('proposalEditor.earlier.title'));
     },
   },
+  { ...propose, state: 'already-sent', writesData: true, steps: sendAndLoseResponse },
+  {
+    ...propose,
+    state: 'already-sent-changed',
+    writesData: true,
+    steps: async (app) => {
+      await sendAndLoseResponse(app);
+      await app.fill(app.t('proposalEditor.price.unitPrice'), '41000');
+    },
+  },
   { ...propose, state: 'invalid', steps: (app) => app.press(app.t('proposalEditor.send')) },
-  { ...propose, state: 'no-points', account: 'rep-no-points', steps: (app) => app.press(app.t('proposalEditor.send')) },
+  {
+    ...propose,
+    state: 'no-points',
+    account: 'rep-no-points',
+    steps: (app) => app.press(app.t('proposalEditor.send')),
+  },
   { ...propose, state: 'gone', path: `/rep/projects/${SEED_PROJECT_IDS.completed}/propose` },
 ];

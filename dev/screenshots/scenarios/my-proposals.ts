@@ -1,3 +1,6 @@
+import sharp from 'sharp';
+
+import { resolveProjectPath } from '../../cli/paths';
 import { SEED_PROJECT_IDS, SEED_PROPOSAL_IDS } from '../../seed/seed-ids';
 import type { AppDriver } from '../app-driver';
 import { withGenericStates, type Scenario } from '../scenario';
@@ -10,6 +13,16 @@ const viewer = { screen: 'image-viewer', account: 'rep', path: `/rep/projects/${
 async function openFirstImage(app: AppDriver, delayMs: number): Promise<void> {
   await app.page.mouse.click(180, 160, { delay: delayMs });
   await app.waitUntilStill();
+}
+
+async function openPanorama(app: AppDriver): Promise<void> {
+  const body = await sharp(resolveProjectPath('dev/seed/images/loft-office.jpg'))
+    .resize(2048, 400)
+    .toBuffer();
+  await app.page.route('**/loft-office*', (route) => route.fulfill({ body, contentType: 'image/jpeg' }));
+  await app.page.goto(viewer.path);
+  await app.waitUntilLoaded();
+  await openFirstImage(app, 0);
 }
 
 export const scenarios: Scenario[] = [
@@ -52,5 +65,6 @@ export const scenarios: Scenario[] = [
       await app.page.mouse.up();
     },
   },
+  { ...viewer, state: 'panorama', steps: openPanorama },
   { ...viewer, state: 'save-dialog', steps: (app) => openFirstImage(app, 900) },
 ];

@@ -60,8 +60,8 @@ export const PROJECTS: SeedProject[] = [
       title: '연남동 베이커리 카페',
       region: 'seoul',
       areaText: '마포구',
-      budgetMin: 18_000_000,
-      budgetMax: 26_000_000,
+      budgetMin: 3_500_000,
+      budgetMax: 5_000_000,
       quantityRequirements: {
         tile: createRequirement(14, 'm2', 10, '바 뒷벽'),
         wood: createRequirement(12, 'm2', 10, '카운터 전면'),
