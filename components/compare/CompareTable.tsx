@@ -29,7 +29,8 @@ interface CompareTableProps {
   columns: readonly AssessedProposal[];
   /** Shown above the first row. */
   notes: readonly string[];
-  canAccept: boolean;
+  /** Why no proposal can be accepted, or `null`. */
+  acceptRestriction: string | null;
   onAccept: (proposalId: string) => void;
 }
 
@@ -75,7 +76,7 @@ function ProductName({ proposal }: { proposal: Proposal }): ReactNode {
 }
 
 /** Scrolls both ways. The product names, the row labels and the Accept buttons stay in view. */
-export function CompareTable({ columns, notes, canAccept, onAccept }: CompareTableProps): ReactNode {
+export function CompareTable({ columns, notes, acceptRestriction, onAccept }: CompareTableProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const rows = useCompareRows(columns);
@@ -95,7 +96,7 @@ export function CompareTable({ columns, notes, canAccept, onAccept }: CompareTab
         accessibilityLabel={
           isAccepted ? undefined : t('proposals.accept.namedAction', { product: proposal.productName })
         }
-        isDisabled={!isAccepted && !canAccept}
+        isDisabled={!isAccepted && acceptRestriction !== null}
         onPress={() => (isAccepted ? openProposal(proposal) : onAccept(proposal.id))}
       />
     );
@@ -131,11 +132,14 @@ export function CompareTable({ columns, notes, canAccept, onAccept }: CompareTab
             <CompareRow key={row.label} row={row} columns={columns} scrollOffset={scrollOffset} />
           ))}
         </ScrollView>
-        <CompareColumns
-          columns={columns}
-          renderCell={renderAcceptButton}
-          style={[styles.actions, { borderColor: colors.border }]}
-        />
+        <View style={[styles.actions, { borderColor: colors.border }]}>
+          {acceptRestriction !== null && (
+            <PinnedLine scrollOffset={scrollOffset}>
+              <MetaItem icon="information-circle-outline" label={acceptRestriction} />
+            </PinnedLine>
+          )}
+          <CompareColumns columns={columns} renderCell={renderAcceptButton} />
+        </View>
       </View>
     </Animated.ScrollView>
   );
@@ -151,5 +155,5 @@ const styles = StyleSheet.create({
   names: { paddingVertical: 6, borderBottomWidth: 1 },
   name: { minHeight: sizes.touchTarget, paddingTop: 2 },
   note: { paddingTop: 10 },
-  actions: { marginTop: -1, paddingVertical: spacing.md, borderTopWidth: 1 },
+  actions: { gap: spacing.sm, marginTop: -1, paddingVertical: spacing.md, borderTopWidth: 1 },
 });

@@ -62,10 +62,9 @@ export function Comparison({ project, proposals, columns, missingCount }: Compar
       <CompareTable
         columns={columns}
         notes={notes}
-        canAccept={restriction === null}
+        acceptRestriction={restriction}
         onAccept={setAcceptingId}
       />
-      {restriction !== null && <Notice tone="neutral" message={restriction} style={styles.notice} />}
       {acceptingColumn && (
         <AcceptSheet
           project={project}
