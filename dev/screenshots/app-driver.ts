@@ -123,8 +123,11 @@ export class AppDriver {
           if (performance.now() > deadline)
             throw new Error(`The screen still changes after ${timeoutMs} ms.`);
           await new Promise((resolve) => setTimeout(resolve, 50));
-          if ([...document.images].some((image) => !image.complete && image.loading !== 'lazy'))
-            changedAt = performance.now();
+          for (const image of document.images) {
+            // A lazy image outside the viewport would never complete.
+            image.loading = 'eager';
+            if (!image.complete) changedAt = performance.now();
+          }
         }
         observer.disconnect();
       },
