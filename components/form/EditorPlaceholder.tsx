@@ -29,7 +29,7 @@ export function EditorPlaceholder({ title, loadable, unavailable }: EditorPlaceh
         <LoadableView
           loadable={loadable}
           skeleton={<FormSkeleton />}
-          unavailable={<EmptyState {...unavailable} />}
+          unavailable={<EmptyState tone="neutral" {...unavailable} />}
         >
           {() => <FormSkeleton />}
         </LoadableView>
