@@ -99,6 +99,7 @@ export const scenarios: Scenario[] = [
     account: 'designer',
     path: '/designer/projects',
     state: 'unsynced-draft',
+    writesData: true,
     steps: leaveUnsyncedDraft,
   },
   {
