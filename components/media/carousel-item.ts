@@ -8,7 +8,8 @@ export interface CarouselItem {
   fileName?: string | null;
 }
 
-/** "Perspective · 1 / 6" */
+/** "Perspective · 1 / 6". A single item has no position, so the text may be empty. */
 export function formatCarouselPosition(items: readonly CarouselItem[], index: number): string {
-  return [items[index]?.label, `${index + 1} / ${items.length}`].filter(Boolean).join(' · ');
+  const position = items.length > 1 ? `${index + 1} / ${items.length}` : null;
+  return [items[index]?.label, position].filter(Boolean).join(' · ');
 }

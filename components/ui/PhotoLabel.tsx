@@ -15,6 +15,7 @@ interface PhotoLabelProps {
 /** A dark pill that stays readable over any photograph, such as "Perspective · 1 / 6". */
 export function PhotoLabel({ label, icon, style }: PhotoLabelProps): ReactNode {
   const { colors } = useTheme();
+  if (label === '') return null;
   return (
     <View style={[styles.pill, { backgroundColor: colors.photoScrim }, style]}>
       {icon && <Icon name={icon} size={14} tone="onPhoto" />}
