@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { useField, type ControlledFieldProps } from '@/components/form/useField';
 import { Chip, type ChipProps } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { spacing } from '@/theme/tokens';
 
 export interface ChoiceOption<TChoice> extends Pick<
   ChipProps,
@@ -30,7 +32,11 @@ export function ChoiceChipsField<
   const { value, setValue, fieldProps } = useField<TValues, TOutput, TChoice | null>(props);
   return (
     <Field {...fieldProps}>
-      <ChipGroup role="radiogroup" aria-label={props.label}>
+      <ChipGroup
+        role="radiogroup"
+        aria-label={props.label}
+        style={options.some(({ isFlexible }) => isFlexible) && styles.flexibleGroup}
+      >
         {options.map(({ value: choice, ...chipProps }) => (
           <Chip
             key={String(choice)}
@@ -46,3 +52,8 @@ export function ChoiceChipsField<
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Six touch targets fit in a card on a screen 360 wide only with this gap.
+  flexibleGroup: { columnGap: spacing.xs },
+});

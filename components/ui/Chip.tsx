@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.xl,
   },
-  flexibleTarget: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget - 2 },
+  flexibleTarget: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   flexiblePill: { minWidth: 0, paddingHorizontal: 0 },
   pillWithSwatch: { paddingLeft: 6 },
   label: { flexShrink: 1 },
