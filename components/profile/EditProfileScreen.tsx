@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual, pickBy } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,17 +23,18 @@ import { ProfileFields } from './ProfileFields';
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const user = useCurrentUser();
+  const [initialUser] = useState(useCurrentUser());
   const updateUser = useUpdateUser();
   const showToast = useToast();
   const isOffline = useIsOffline();
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: toProfileFormValues(user),
+    defaultValues: toProfileFormValues(initialUser),
   });
-  const save = useAsyncAction(async ({ role, hasAcceptedTerms, ...changes }: ProfileFormOutput) => {
-    await updateUser(changes);
+  const save = useAsyncAction(async ({ role, hasAcceptedTerms, ...fields }: ProfileFormOutput) => {
+    // Only edited fields are written, so a change that another phone made to the others stays.
+    await updateUser(pickBy(fields, (value, name) => !isEqual(value, initialUser[name])));
     showToast({ message: t('profile.saved') });
     setIsSaved(true);
   }, 'inline');
@@ -45,7 +47,7 @@ export function EditProfileScreen(): ReactNode {
 
   return (
     <ScreenFrame
-      header={<ScreenHeader title={t('profile.editTitle')} caption={t(`catalog.role.${user.role}`)} />}
+      header={<ScreenHeader title={t('profile.editTitle')} caption={t(`catalog.role.${initialUser.role}`)} />}
       banner={<ConnectionBanner />}
       footer={
         <ActionBar error={save.errorMessage} hint={isOffline ? t('common.offline.actionDisabled') : null}>
@@ -59,7 +61,7 @@ export function EditProfileScreen(): ReactNode {
       }
     >
       <FormScrollView control={control}>
-        <ProfileFields control={control} role={user.role} />
+        <ProfileFields control={control} role={initialUser.role} />
       </FormScrollView>
     </ScreenFrame>
   );

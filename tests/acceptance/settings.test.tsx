@@ -31,6 +31,21 @@ test("a rep's new category changes the feed at once", async () => {
   expect(await screen.findByText('Stone lobby')).toBeOnTheScreen();
 });
 
+test('saving the profile keeps a field that another phone changed meanwhile', async () => {
+  const designer = await createDesigner(server);
+  await renderApp({ account: designer, initialUrl: '/profile' });
+  await fillField('Company', 'New studio');
+  await server.collections.users.doc(designer.id).update({ displayName: 'Renamed elsewhere' });
+
+  await pressControl('Save');
+
+  await screen.findByText('Profile saved');
+  expect(await getUser(server, designer.id)).toMatchObject({
+    company: 'New studio',
+    displayName: 'Renamed elsewhere',
+  });
+});
+
 test('leaving an edited profile asks first, and Discard leaves', async () => {
   const app = await renderApp({ account: await createDesigner(server), initialUrl: '/designer/settings' });
   await pressControl(/^Edit profile/);
