@@ -183,3 +183,18 @@ test.each([
 
   expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(expectedUrl));
 });
+
+test('a proposal can be reported from its menu', async () => {
+  const proposal = await createProposal(server);
+  await renderProposalDetail(proposal);
+  await chooseMenuAction(/Report this proposal/);
+  await pressControl('Spam or advertising', 'radio');
+
+  await pressControl('Send report');
+
+  await screen.findByText('Report sent. Thank you for telling us.');
+  const reports = await server.firestore.collection('reports').get();
+  expect(reports.docs.map((report) => report.data())).toMatchObject([
+    { targetType: 'proposal', targetId: proposal.id, reason: 'spam' },
+  ]);
+});

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 
 import { requestRecharge } from '@/functions/src/wallet/recharge-requests';
 import { renderApp } from '@/tests/support/app/render-app';
@@ -24,6 +25,17 @@ test('requesting a package shows its bank-transfer details as pending', async ()
   expect(await screen.findByText('000-1234-5678')).toBeOnTheScreen();
   expect(screen.getByText(/^G\d{6}$/)).toBeOnTheScreen();
   expect(await getLedgerEntries(server, rep.id)).toMatchObject([{ amount: 300, status: 'pending' }]);
+});
+
+test('the account number of a pending recharge can be copied', async () => {
+  const setClipboardText = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
+  const rep = await createRep(server);
+  await rep.call(requestRecharge, { requestId: createId('request'), packageId: 'standard' });
+  await renderApp({ account: rep, initialUrl: '/rep/recharge' });
+
+  await pressControl('Copy: Account number');
+
+  expect(setClipboardText).toHaveBeenCalledWith('000-1234-5678');
 });
 
 test('a request that is repeated after a lost response creates one entry', async () => {
