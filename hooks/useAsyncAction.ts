@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useToast } from '@/contexts/ToastContext';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 
-import { useErrorMessage } from './useErrorMessage';
+import { useFormatters } from './useFormatters';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Never throws, and does nothing while an earlier run is pending, so a double tap acts once. */
@@ -24,7 +24,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   errorDisplay: 'toast' | 'inline' = 'toast',
 ): AsyncAction<Arguments> {
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const { formatErrorCode } = useFormatters();
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
@@ -39,7 +39,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     } catch (error) {
       const code = getErrorCode(error);
       setErrorCode(code);
-      if (errorDisplay === 'toast') showToast({ tone: 'error', message: getErrorMessage(code) });
+      if (errorDisplay === 'toast') showToast({ tone: 'error', message: formatErrorCode(code) });
     } finally {
       isRunningRef.current = false;
       setIsPending(false);
@@ -50,7 +50,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     run: (...actionArguments) => void runAction(...actionArguments),
     isPending,
     errorCode,
-    errorMessage: errorCode === null ? null : getErrorMessage(errorCode),
+    errorMessage: errorCode === null ? null : formatErrorCode(errorCode),
     clearError: () => setErrorCode(null),
   };
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Language } from '@/domain/catalog';
+import type { ErrorCode } from '@/domain/errors';
 import {
   formatClockTime,
   formatDate,
@@ -11,7 +12,7 @@ import {
   formatMonth,
   type DateValue,
 } from '@/utils/format-date';
-import { formatError } from '@/utils/format-error';
+import { formatErrorCode } from '@/utils/format-error';
 import { formatRelativeTime } from '@/utils/format-relative-time';
 
 export interface Formatters {
@@ -30,8 +31,7 @@ export interface Formatters {
   formatDateTime: (epochMs: number) => string;
   /** "4 min ago" */
   formatRelativeTime: (epochMs: number) => string;
-  /** The user text for any thrown value. */
-  formatError: (error: unknown) => string;
+  formatErrorCode: (code: ErrorCode) => string;
 }
 
 /** Returns the formatters of the current language. */
@@ -49,7 +49,7 @@ export function useFormatters(): Formatters {
       formatClockTime,
       formatDateTime: (epochMs) => formatDateTime(epochMs, language, Date.now()),
       formatRelativeTime: (epochMs) => formatRelativeTime(epochMs, language, Date.now(), t),
-      formatError: (error) => formatError(error, t),
+      formatErrorCode: (code) => formatErrorCode(code, t),
     }),
     [language, t],
   );

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useBindings } from '@/contexts/BindingsContext';
 import { useStores } from '@/contexts/StoresContext';
 import { useToast } from '@/contexts/ToastContext';
+import { getErrorCode } from '@/domain/errors';
 import type { Proposal } from '@/domain/proposal';
 import { setProposalLike } from '@/repositories/proposals';
 
@@ -18,7 +19,7 @@ export function useProposalLike(proposal: Pick<Proposal, 'id' | 'likedAt'>): {
   const { t } = useTranslation();
   const { firebase } = useBindings();
   const { pendingLikes } = useStores();
-  const { formatError } = useFormatters();
+  const { formatErrorCode } = useFormatters();
   const showToast = useToast();
   const isOffline = useIsOffline();
   const proposalId = proposal.id;
@@ -31,7 +32,7 @@ export function useProposalLike(proposal: Pick<Proposal, 'id' | 'likedAt'>): {
     }
     pendingLikes
       .setLike(proposalId, isNowLiked, (value) => setProposalLike(firebase, { proposalId, isLiked: value }))
-      .catch((error: unknown) => showToast({ tone: 'error', message: formatError(error) }));
+      .catch((error: unknown) => showToast({ tone: 'error', message: formatErrorCode(getErrorCode(error)) }));
   }
 
   return { isLiked, setIsLiked };

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import type { ErrorCode } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import { formatNumber } from '@/domain/money';
 import { decodeValidationMessage } from '@/domain/validation';
@@ -8,11 +8,6 @@ import { decodeValidationMessage } from '@/domain/validation';
 /** Returns the user text for `code`. The text may name any key of `LIMITS`. */
 export function formatErrorCode(code: ErrorCode, t: TFunction): string {
   return t(`errors.${code}`, { replace: LIMITS });
-}
-
-/** Returns the user text for any thrown value. */
-export function formatError(error: unknown, t: TFunction): string {
-  return formatErrorCode(getErrorCode(error), t);
 }
 
 /** Returns the user text for a `message` made by `encodeValidationMessage`. */

@@ -6,7 +6,7 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { LIMITS } from '@/domain/limits';
 import type { AsyncAction } from '@/hooks/useAsyncAction';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { ProposalSubmission } from '@/hooks/useProposalSubmission';
 import type { SendCost } from '@/hooks/useSendCost';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -53,7 +53,7 @@ function SendBar({
   onSend,
 }: ProposalEditorActionsProps): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const { formatErrorCode } = useFormatters();
   const [hasPressedSend, setHasPressedSend] = useState(false);
   const isLimitReached = sentCount >= LIMITS.proposalsPerProject;
   const isBalanceLow = sendCost !== null && sendCost.balance < sendCost.cost && !submission.isPending;
@@ -62,8 +62,8 @@ function SendBar({
   function getError(): string | null {
     if (submission.errorMessage !== null) return submission.errorMessage;
     if (!isProjectAvailable && hint === null) return t('proposalEditor.projectGone');
-    if (isLimitReached) return getErrorMessage('limit');
-    return isBalanceLow && hasPressedSend ? getErrorMessage('insufficient-points') : null;
+    if (isLimitReached) return formatErrorCode('limit');
+    return isBalanceLow && hasPressedSend ? formatErrorCode('insufficient-points') : null;
   }
 
   function pressSend(): void {

@@ -8,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { Role } from '@/domain/catalog';
+import { getErrorCode } from '@/domain/errors';
 import type { NotificationType } from '@/domain/notification';
 import { isPushAllowed } from '@/domain/user';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -22,7 +23,7 @@ const RECEIVED_TYPES: Record<Role, NotificationType[]> = {
 
 export function NotificationSettings(): ReactNode {
   const { t } = useTranslation();
-  const { formatError } = useFormatters();
+  const { formatErrorCode } = useFormatters();
   const user = useCurrentUser();
   const updateUser = useUpdateUser();
   const showToast = useToast();
@@ -31,7 +32,9 @@ export function NotificationSettings(): ReactNode {
 
   // Each switch writes at once, even while the write of another is pending.
   function saveChanges(changes: Parameters<typeof updateUser>[0]): void {
-    updateUser(changes).catch((error: unknown) => showToast({ tone: 'error', message: formatError(error) }));
+    updateUser(changes).catch((error: unknown) =>
+      showToast({ tone: 'error', message: formatErrorCode(getErrorCode(error)) }),
+    );
   }
 
   return (

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { LIMITS } from '@/domain/limits';
 import type { BankAccount } from '@/domain/marketplace-settings';
 import type { LedgerEntry } from '@/domain/wallet';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { navigateBack } from '@/utils/navigate-back';
 
@@ -26,10 +26,10 @@ export function TransferStep({
   onRequestAnother,
 }: TransferStepProps): ReactNode {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const { formatErrorCode } = useFormatters();
   const isOffline = useIsOffline();
   const isLimitReached = pendingEntries.length >= LIMITS.pendingRechargeCount;
-  const limitHint = isLimitReached ? getErrorMessage('recharge-limit') : null;
+  const limitHint = isLimitReached ? formatErrorCode('recharge-limit') : null;
 
   return (
     <RechargeFrame
