@@ -1,9 +1,14 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { setBlock } from '@/functions/src/blocks/set-block';
 import { renderComparison, renderProjectDetail, selectForComparison } from '@/tests/support/app/designer-app';
 import { pressControl } from '@/tests/support/app/user-actions';
-import { createOpenProject, createProposal, getDateFromToday } from '@/tests/support/server/marketplace';
+import { setRepBlocked } from '@/tests/support/server/arrangements';
+import {
+  buildTileRequirements,
+  createOpenProject,
+  createProposal,
+  getDateFromToday,
+} from '@/tests/support/server/marketplace';
 import { getProjectProposals, getProposal } from '@/tests/support/server/queries';
 import { getEmulatorServer } from '@/tests/support/server/test-server';
 
@@ -13,7 +18,7 @@ const PER_M2 = { unit: 'm2', coverage: null, deliveryFee: 0 } as const;
 /** The lowest unit price is the second quote's, and the lowest total is the first's. */
 async function createThreeQuotes() {
   const project = await createOpenProject(server, {
-    quantityRequirements: { tile: { quantity: 50, unit: 'm2', lossPercent: 5, location: '' } },
+    quantityRequirements: buildTileRequirements(),
     preferredBrands: ['onggi'],
     endDate: '2099-04-30',
   });
@@ -152,7 +157,7 @@ test('a proposal that becomes hidden leaves the open table', async () => {
   await renderComparison(project, proposals);
   await screen.findByText('Celadon brick');
 
-  await project.designer.call(setBlock, { repId: celadon.rep.id, isBlocked: true });
+  await setRepBlocked(celadon);
 
   await screen.findByText('1 proposal is no longer available.');
   await expectRow('Total with delivery and VAT', ['₩1,865,600Lowest', '₩2,098,800+₩233,200']);

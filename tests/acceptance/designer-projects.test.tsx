@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { closeProject } from '@/functions/src/projects/close-project';
 import { chooseMenuAction, renderProjectDetail } from '@/tests/support/app/designer-app';
 import { renderApp } from '@/tests/support/app/render-app';
 import { fillField, pressControl, pressText, waitUntilTextIsGone } from '@/tests/support/app/user-actions';
 import { createDesigner } from '@/tests/support/server/accounts';
+import { closeAsDesigner } from '@/tests/support/server/arrangements';
 import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { getProject, getWalletBalance } from '@/tests/support/server/queries';
 import { getEmulatorServer } from '@/tests/support/server/test-server';
@@ -119,7 +119,7 @@ test('going back from a linked project leads to Home', async () => {
 test('History separates ongoing projects from closed ones', async () => {
   const { designer } = await createOpenProject(server, { title: 'Loft office' });
   const cancelledProject = await createOpenProject(server, { designer, title: 'Wine bar' });
-  await designer.call(closeProject, { projectId: cancelledProject.id, status: 'cancelled' });
+  await closeAsDesigner(cancelledProject, 'cancelled');
   await renderApp({ account: designer, initialUrl: '/designer/history' });
   await screen.findByText('Loft office');
 

@@ -1,8 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { setBlock } from '@/functions/src/blocks/set-block';
-import { updateProject } from '@/functions/src/projects/update-project';
 import {
   chooseMenuAction,
   renderProjectDetail,
@@ -11,21 +9,17 @@ import {
 import { renderApp } from '@/tests/support/app/render-app';
 import { pressControl, pressText } from '@/tests/support/app/user-actions';
 import { createRep } from '@/tests/support/server/accounts';
-import { acceptAsDesigner } from '@/tests/support/server/arrangements';
+import { acceptAsDesigner, editAsDesigner, setRepBlocked } from '@/tests/support/server/arrangements';
 import {
-  buildProjectInput,
+  buildTileRequirements,
   createOpenProject,
   createProposal,
   type TestProposal,
 } from '@/tests/support/server/marketplace';
-import { getProposal } from '@/tests/support/server/queries';
+import { getAllReports, getProposal } from '@/tests/support/server/queries';
 import { getEmulatorServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
-
-function buildTileRequirements(quantity: number) {
-  return { tile: { quantity, unit: 'm2', lossPercent: 5, location: '' } } as const;
-}
 
 async function blockFromProposalDetail({ project }: TestProposal) {
   await renderProjectDetail(project);
@@ -99,7 +93,7 @@ test('the Block confirmation names an accepted proposal in another project', asy
 
 test('unblocking a rep brings their proposals back', async () => {
   const { project, designer, rep } = await createProposal(server);
-  await designer.call(setBlock, { repId: rep.id, isBlocked: true });
+  await setRepBlocked({ designer, rep });
   const app = await renderApp({ account: designer, initialUrl: '/designer/blocked-reps' });
 
   await pressControl('Unblock Park Junho');
@@ -114,7 +108,7 @@ test('an open proposal disappears when its rep is blocked from another phone', a
   await renderProposalDetail(proposal);
   await screen.findByText('Viewed');
 
-  await proposal.designer.call(setBlock, { repId: proposal.rep.id, isBlocked: true });
+  await setRepBlocked(proposal);
 
   expect(await screen.findByText('This proposal is no longer available')).toBeOnTheScreen();
 });
@@ -164,8 +158,7 @@ test('after the quantity changes, the proposal says what it was quoted for and p
   await renderProposalDetail(await createProposal(server, { project }));
   await screen.findByText('₩1,813,240');
 
-  const changes = { projectId: project.id, quantityRequirements: buildTileRequirements(60) };
-  await project.designer.call(updateProject, buildProjectInput(project.designer.id, changes));
+  await editAsDesigner(project, { quantityRequirements: buildTileRequirements(60) });
 
   expect(await screen.findByText('Quoted for 50 m²')).toBeOnTheScreen();
   expect(screen.getByText('₩2,145,880')).toBeOnTheScreen();
@@ -193,8 +186,7 @@ test('a proposal can be reported from its menu', async () => {
   await pressControl('Send report');
 
   await screen.findByText('Report sent. Thank you for telling us.');
-  const reports = await server.firestore.collection('reports').get();
-  expect(reports.docs.map((report) => report.data())).toMatchObject([
+  expect(await getAllReports(server)).toMatchObject([
     { targetType: 'proposal', targetId: proposal.id, reason: 'spam' },
   ]);
 });

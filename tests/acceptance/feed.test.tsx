@@ -3,20 +3,18 @@ import { range } from 'es-toolkit';
 
 import { getRecordedPushes } from '@/dev/functions/recorded-pushes';
 import { CATEGORIES } from '@/domain/catalog';
-import { setBlock } from '@/functions/src/blocks/set-block';
-import { closeProject } from '@/functions/src/projects/close-project';
-import { updateProject } from '@/functions/src/projects/update-project';
 import { updateUser } from '@/repositories/users';
 import { renderApp } from '@/tests/support/app/render-app';
 import { getListTexts } from '@/tests/support/app/list-queries';
 import { pressControl, pressText, scrollList, waitUntilTextIsGone } from '@/tests/support/app/user-actions';
 import { createRep } from '@/tests/support/server/accounts';
+import { closeAsDesigner, editAsDesigner, setRepBlocked } from '@/tests/support/server/arrangements';
 import {
   createBulkDataServer,
   createOpenProjects,
   getNationwideFields,
 } from '@/tests/support/server/bulk-data';
-import { buildProjectInput, createOpenProject, createProposal } from '@/tests/support/server/marketplace';
+import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { getEmulatorServer, type TestServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
@@ -104,10 +102,7 @@ describe('an open feed with one project', () => {
   test('shows the designer’s edit', async () => {
     const { project } = await openFeed();
 
-    await project.designer.call(
-      updateProject,
-      buildProjectInput(project.designer.id, { projectId: project.id, title: 'Yeonnam café' }),
-    );
+    await editAsDesigner(project, { title: 'Yeonnam café' });
 
     expect(await screen.findByText('Yeonnam café')).toBeOnTheScreen();
   });
@@ -115,7 +110,7 @@ describe('an open feed with one project', () => {
   test('drops the project when it closes', async () => {
     const { project } = await openFeed();
 
-    await project.designer.call(closeProject, { projectId: project.id, status: 'completed' });
+    await closeAsDesigner(project, 'completed');
 
     expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
   });
@@ -131,10 +126,10 @@ describe('an open feed with one project', () => {
   test('hides the project on a block, and shows it again on an unblock', async () => {
     const { rep, project } = await openFeed();
     await createProposal(server, { rep, project });
-    await project.designer.call(setBlock, { repId: rep.id, isBlocked: true });
+    await setRepBlocked({ designer: project.designer, rep });
     await screen.findByText(EMPTY_FEED_TEXT);
 
-    await project.designer.call(setBlock, { repId: rep.id, isBlocked: false });
+    await setRepBlocked({ designer: project.designer, rep }, false);
 
     expect(await screen.findByText('Seongsu café')).toBeOnTheScreen();
   });
@@ -227,8 +222,8 @@ describe('paging', () => {
 
   test('pages whose projects are all hidden by a block do not end the feed', async () => {
     const { rep, designer, project } = await createProposal(bulkServer);
-    await designer.call(closeProject, { projectId: project.id, status: 'completed' });
-    await designer.call(setBlock, { repId: rep.id, isBlocked: true });
+    await closeAsDesigner(project, 'completed');
+    await setRepBlocked({ designer, rep });
     await createOpenProjects(bulkServer, 31, (index) => (index < 30 ? { designerId: designer.id } : {}));
 
     await renderApp({ account: rep, projectId: bulkServer.projectId });

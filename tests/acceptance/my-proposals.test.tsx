@@ -1,16 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/calendar-date';
-import { setBlock } from '@/functions/src/blocks/set-block';
-import { closeProject } from '@/functions/src/projects/close-project';
-import { updateProject } from '@/functions/src/projects/update-project';
-import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
-import { markProposalsViewed, setProposalLike } from '@/functions/src/proposals/review-proposal';
-import { withdrawProposal } from '@/functions/src/proposals/withdraw-proposal';
 import { renderApp } from '@/tests/support/app/render-app';
 import { pressControl, pressText, waitUntilTextIsGone } from '@/tests/support/app/user-actions';
 import {
-  buildProjectInput,
+  acceptAsDesigner,
+  closeAsDesigner,
+  editAsDesigner,
+  setLike,
+  setRepBlocked,
+  viewProposal,
+  withdrawAsRep,
+} from '@/tests/support/server/arrangements';
+import {
+  buildTileRequirements,
   createOpenProject,
   createProposal,
   type TestProposal,
@@ -20,9 +23,6 @@ import { getEmulatorServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
 
-const acceptAsDesigner = ({ id, designer }: TestProposal) =>
-  designer.call(acceptProposal, { proposalId: id, acceptedOption: null, replacedProposalId: null });
-
 const findRowWithBadge = (badge: string) =>
   screen.findByRole('button', { name: new RegExp(`Terrazzo 600.*${badge}`) });
 
@@ -31,11 +31,11 @@ const openProposal = ({ id, rep }: TestProposal) =>
 
 describe('My Proposals', () => {
   test.each<[string, (proposal: TestProposal) => Promise<unknown>]>([
-    ['Viewed', ({ id, designer }) => designer.call(markProposalsViewed, { proposalIds: [id] })],
-    ['Liked', ({ id, designer }) => designer.call(setProposalLike, { proposalId: id, isLiked: true })],
+    ['Viewed', viewProposal],
+    ['Liked', (proposal) => setLike(proposal, true)],
     ['Accepted', acceptAsDesigner],
-    ['Blocked', ({ rep, designer }) => designer.call(setBlock, { repId: rep.id, isBlocked: true })],
-    ['Withdrawn', ({ id, rep }) => rep.call(withdrawProposal, { proposalId: id })],
+    ['Blocked', setRepBlocked],
+    ['Withdrawn', withdrawAsRep],
   ])('the badge changes from Sent to %s while the list is open', async (badge, changeStatus) => {
     const proposal = await createProposal(server);
     await renderApp({ account: proposal.rep, initialUrl: '/rep/proposals' });
@@ -112,7 +112,7 @@ describe('Proposal Detail', () => {
     const proposal = await createProposal(server);
     await openProposal(proposal);
     await pressControl('Withdraw proposal');
-    await proposal.designer.call(markProposalsViewed, { proposalIds: [proposal.id] });
+    await viewProposal(proposal);
 
     await pressControl('Withdraw');
 
@@ -121,17 +121,11 @@ describe('Proposal Detail', () => {
   });
 
   test('it says which quantity was quoted for once the project’s quantity changes', async () => {
-    const buildRequirements = (quantity: number) => ({
-      quantityRequirements: { tile: { quantity, unit: 'm2', lossPercent: 5, location: '' } } as const,
-    });
-    const project = await createOpenProject(server, buildRequirements(50));
+    const project = await createOpenProject(server, { quantityRequirements: buildTileRequirements(50) });
     await openProposal(await createProposal(server, { project }));
     await screen.findByText('₩1,813,240');
 
-    await project.designer.call(
-      updateProject,
-      buildProjectInput(project.designer.id, { projectId: project.id, ...buildRequirements(80) }),
-    );
+    await editAsDesigner(project, { quantityRequirements: buildTileRequirements(80) });
 
     expect(await screen.findByText('Quoted for 50 m²')).toBeOnTheScreen();
   });
@@ -139,10 +133,10 @@ describe('Proposal Detail', () => {
 
 test('the Accepted tab of History lists only accepted proposals, with their project’s state', async () => {
   const proposal = await createProposal(server);
-  const { rep, designer, project } = proposal;
+  const { rep, project } = proposal;
   await createProposal(server, { rep, productName: 'Cotto 200' });
   await acceptAsDesigner(proposal);
-  await designer.call(closeProject, { projectId: project.id, status: 'completed' });
+  await closeAsDesigner(project, 'completed');
   await renderApp({ account: rep, initialUrl: '/rep/history' });
 
   await pressControl('Accepted 1', 'tab');

@@ -2,24 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { publishProject } from '@/functions/src/projects/publish-project';
-
 import {
   addProjectFiles,
   fillRequiredProjectFields,
-  getDesignerProjects,
-  getProjectMedia,
   listDraftKeys,
   waitForOnlyProject,
   waitForStoredDraft,
   waitForUpload,
   waitUntilDraftsAreSynced,
-} from '../support/app/editor-actions';
-import { renderApp } from '../support/app/render-app';
-import { fillField, pressControl, pressText } from '../support/app/user-actions';
-import { createDesigner } from '../support/server/accounts';
-import { buildProjectInput } from '../support/server/marketplace';
-import { getProject } from '../support/server/queries';
-import { getEmulatorServer } from '../support/server/test-server';
+} from '@/tests/support/app/editor-actions';
+import { renderApp } from '@/tests/support/app/render-app';
+import { fillField, pressControl, pressText } from '@/tests/support/app/user-actions';
+import { createDesigner } from '@/tests/support/server/accounts';
+import { buildProjectInput } from '@/tests/support/server/marketplace';
+import { getDesignerProjects, getProject, getProjectMedia } from '@/tests/support/server/queries';
+import { getEmulatorServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
 

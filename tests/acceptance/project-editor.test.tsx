@@ -3,22 +3,19 @@ import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
 
 import { buildPickedFile } from '@/dev/fakes/fake-file-picker';
-
 import {
   addProjectFiles,
   fillRequiredProjectFields,
-  getDesignerProjects,
-  getProjectMedia,
   waitForOnlyProject,
   waitForUpload,
-} from '../support/app/editor-actions';
-import { renderApp } from '../support/app/render-app';
-import { fillField, pickDate, pressControl } from '../support/app/user-actions';
-import { createDesigner } from '../support/server/accounts';
-import { applyEdit } from '../support/server/arrangements';
-import { createOpenProject, createProposal } from '../support/server/marketplace';
-import { getProject } from '../support/server/queries';
-import { getEmulatorServer } from '../support/server/test-server';
+} from '@/tests/support/app/editor-actions';
+import { renderApp } from '@/tests/support/app/render-app';
+import { fillField, pickDate, pressControl } from '@/tests/support/app/user-actions';
+import { createDesigner } from '@/tests/support/server/accounts';
+import { applyEdit } from '@/tests/support/server/arrangements';
+import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
+import { getDesignerProjects, getProject, getProjectMedia } from '@/tests/support/server/queries';
+import { getEmulatorServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
 

@@ -1,29 +1,27 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ProjectContent } from '@/domain/project';
-import { closeProject } from '@/functions/src/projects/close-project';
-
 import {
   fillRequiredProposalFields,
   sendAndConfirm,
   waitForStoredDraft,
   waitForUpload,
-} from '../support/app/editor-actions';
-import { renderApp } from '../support/app/render-app';
-import { fillField, pressControl, pressText } from '../support/app/user-actions';
-import { createRep } from '../support/server/accounts';
-import { acceptAsDesigner } from '../support/server/arrangements';
+} from '@/tests/support/app/editor-actions';
+import { renderApp } from '@/tests/support/app/render-app';
+import { fillField, pressControl, pressText } from '@/tests/support/app/user-actions';
+import { createRep } from '@/tests/support/server/accounts';
+import { acceptAsDesigner, closeAsDesigner } from '@/tests/support/server/arrangements';
 import {
+  buildTileRequirements,
   createOpenProject,
   createProposal,
   getDateFromToday,
   saveSettings,
-} from '../support/server/marketplace';
-import { getLedgerEntries, getProjectProposals, getWalletBalance } from '../support/server/queries';
-import { getEmulatorServer } from '../support/server/test-server';
+} from '@/tests/support/server/marketplace';
+import { getLedgerEntries, getProjectProposals, getWalletBalance } from '@/tests/support/server/queries';
+import { getEmulatorServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
-const TILE_REQUIREMENT = { tile: { quantity: 50, unit: 'm2', lossPercent: 5, location: '' } } as const;
 
 async function openEditor({ balance = 25, ...content }: Partial<ProjectContent> & { balance?: number } = {}) {
   const project = await createOpenProject(server, content);
@@ -133,7 +131,7 @@ test('every field reaches the proposal', async () => {
 });
 
 test('the editor shows the total as the designer will see it', async () => {
-  await openEditor({ quantityRequirements: TILE_REQUIREMENT });
+  await openEditor({ quantityRequirements: buildTileRequirements() });
 
   await fillField('One box covers', '1.44');
   await fillField('Delivery fee', '50,000');
@@ -238,7 +236,7 @@ test('what was typed is restored after the app is killed', async () => {
 test('a project that closes while the rep is writing says so, and keeps what was typed', async () => {
   const { project } = await openEditor();
 
-  await project.designer.call(closeProject, { projectId: project.id, status: 'completed' });
+  await closeAsDesigner(project, 'completed');
 
   expect(await screen.findByText(/closed or no longer available/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();

@@ -1,17 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { setBlock } from '@/functions/src/blocks/set-block';
-import { closeProject } from '@/functions/src/projects/close-project';
-import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
 import { renderApp } from '@/tests/support/app/render-app';
 import { fillField, pressControl } from '@/tests/support/app/user-actions';
 import { createDesigner, createRep, type TestAccount } from '@/tests/support/server/accounts';
+import {
+  closeAsDesigner,
+  createProposalWithStatus,
+  setRepBlocked,
+} from '@/tests/support/server/arrangements';
 import {
   createOpenProject,
   createProposal,
   getDateFromToday,
   saveSettings,
 } from '@/tests/support/server/marketplace';
+import { getAllReports } from '@/tests/support/server/queries';
 import { getEmulatorServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
@@ -44,9 +47,8 @@ test('it shows nothing that identifies the designer', async () => {
 });
 
 test('it shows how many proposals a category has, and that one is accepted', async () => {
-  const { id, project, designer } = await createProposal(server);
+  const { project } = await createProposalWithStatus(server, 'accepted');
   await createProposal(server, { project });
-  await designer.call(acceptProposal, { proposalId: id, acceptedOption: null, replacedProposalId: null });
 
   await openProject(await createRep(server), project.id);
 
@@ -77,7 +79,7 @@ test('a project that closes while it is open says that it is gone', async () => 
   const project = await createOpenProject(server);
   await openProject(await createRep(server), project.id);
 
-  await project.designer.call(closeProject, { projectId: project.id, status: 'cancelled' });
+  await closeAsDesigner(project, 'cancelled');
 
   expect(await screen.findByText(GONE_TEXT)).toBeOnTheScreen();
 });
@@ -85,10 +87,10 @@ test('a project that closes while it is open says that it is gone', async () => 
 test('a block hides the open project, and an unblock shows it again', async () => {
   const { rep, designer, project } = await createProposal(server);
   await openProject(rep, project.id);
-  await designer.call(setBlock, { repId: rep.id, isBlocked: true });
+  await setRepBlocked({ designer, rep });
   await screen.findByText(GONE_TEXT);
 
-  await designer.call(setBlock, { repId: rep.id, isBlocked: false });
+  await setRepBlocked({ designer, rep }, false);
 
   expect(await screen.findByText('Write proposal')).toBeOnTheScreen();
 });
@@ -117,8 +119,7 @@ test('a report reaches the back office with its reason and details', async () =>
   await pressControl('Send report');
 
   await screen.findByText('Report sent. Thank you for telling us.');
-  const reports = await server.firestore.collection('reports').get();
-  expect(reports.docs.map((report) => report.data())).toMatchObject([
+  expect(await getAllReports(server)).toMatchObject([
     { targetType: 'project', targetId: project.id, reason: 'spam', details: 'It advertises a course.' },
   ]);
 });

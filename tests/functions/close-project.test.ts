@@ -1,5 +1,4 @@
 import { DAY_MS } from '@/domain/calendar-date';
-import { readDocument } from '@/functions/src/core/reads';
 import { closeProject, cancelProjectWithRefunds } from '@/functions/src/projects/close-project';
 import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
 import { createDesigner } from '@/tests/support/server/accounts';
@@ -7,15 +6,18 @@ import {
   applyBlock,
   applyClosure,
   applyProjectStatus,
+  closeAsDesigner,
   createProposalWithStatus,
 } from '@/tests/support/server/arrangements';
 import { createOpenProject, createProposal, saveSettings } from '@/tests/support/server/marketplace';
 import {
+  getFeedIndexEntry,
   getInboxEntries,
   getInboxEvents,
   getLedgerEntry,
   getProject,
   getProposal,
+  getStoredProjectStatus,
   getWalletBalance,
 } from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
@@ -27,17 +29,13 @@ beforeEach(() => {
 
 const CLOSED_STATUSES = ['completed', 'cancelled'] as const;
 
-async function getStoredStatus(projectId: string): Promise<unknown> {
-  return (await server.firestore.doc(`projects/${projectId}`).get()).get('status');
-}
-
 describe.each(CLOSED_STATUSES)('closing a project as %s', (status) => {
   test('takes it out of the feed in the same transaction', async () => {
     const { id, designer } = await createOpenProject(server);
 
     await designer.call(closeProject, { projectId: id, status });
 
-    expect(await readDocument(server.collections.feedIndex.doc(id))).toBeNull();
+    expect(await getFeedIndexEntry(server, id)).toBeNull();
   });
 
   test('copies the status to its proposals', async () => {
@@ -104,8 +102,8 @@ describe('cancellation refunds', () => {
   );
 
   test('the window ends at closedAt, however late the trigger runs', async () => {
-    const { project, designer, rep } = await createProposal(server);
-    await designer.call(closeProject, { projectId: project.id, status: 'cancelled' });
+    const { project, rep } = await createProposal(server);
+    await closeAsDesigner(project, 'cancelled');
     server.advanceClock(3 * DAY_MS);
 
     await handleProjectChange(server, project.id);
@@ -183,8 +181,8 @@ describe('a status typed in the console', () => {
       await applyProjectStatus(server, project.id, typedStatus);
 
       expect({
-        status: await getStoredStatus(project.id),
-        feedEntry: await readDocument(server.collections.feedIndex.doc(project.id)),
+        status: await getStoredProjectStatus(server, project.id),
+        feedEntry: await getFeedIndexEntry(server, project.id),
         balance: await getWalletBalance(server, rep.id),
         events: await getInboxEvents(server, rep.id),
       }).toEqual({ status: 'cancelled', feedEntry: null, balance: 100, events: ['project_cancelled'] });
@@ -203,7 +201,7 @@ describe('a status typed in the console', () => {
 
     await applyProjectStatus(server, project.id, typedStatus);
 
-    expect(await getStoredStatus(project.id)).toBe('open');
+    expect(await getStoredProjectStatus(server, project.id)).toBe('open');
   });
 
   test.each([
@@ -217,7 +215,7 @@ describe('a status typed in the console', () => {
 
     await applyProjectStatus(server, project.id, typedStatus);
 
-    expect(await getStoredStatus(project.id)).toBe(status);
+    expect(await getStoredProjectStatus(server, project.id)).toBe(status);
   });
 });
 
@@ -227,7 +225,7 @@ test('a project deleted in the console leaves the feed', async () => {
 
   await handleProjectChange(server, project.id);
 
-  expect(await readDocument(server.collections.feedIndex.doc(project.id))).toBeNull();
+  expect(await getFeedIndexEntry(server, project.id)).toBeNull();
 });
 
 test("a project that reuses a deleted project's id cannot refund its proposals", async () => {

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@/domain/calendar-date';
 import { sendDailyDigest } from '@/functions/src/digest/send-daily-digest';
-import { createRep } from '@/tests/support/server/accounts';
+import { createRep, type RepOptions } from '@/tests/support/server/accounts';
 import {
   advanceToNextMorning,
   applyBlock,
@@ -16,7 +16,7 @@ beforeEach(() => {
   server = createTestServer();
 });
 
-function createDigestRep(overrides?: Parameters<typeof createRep>[1]) {
+function createDigestRep(overrides?: RepOptions) {
   return createRep(server, { isDigestEnabled: true, regions: ['jeju'], ...overrides });
 }
 

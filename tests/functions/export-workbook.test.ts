@@ -1,10 +1,14 @@
 import type { CallableInput } from '@/domain/callables';
 import { exportWorkbook } from '@/functions/src/exports/export-workbook';
-import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
 import { HALL_FLOOR } from '@/tests/support/export-builder';
 import { readWorkbook } from '@/tests/support/read-workbook';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
-import { applyBlock, applyClosure, createProposalWithStatus } from '@/tests/support/server/arrangements';
+import {
+  acceptWithOption,
+  applyBlock,
+  applyClosure,
+  createProposalWithStatus,
+} from '@/tests/support/server/arrangements';
 import {
   createOpenProject,
   createProposal,
@@ -69,12 +73,7 @@ describe('the finish schedule', () => {
   });
 
   test('prints the chosen option and the location', async () => {
-    const { id } = await createProposal(server, { project, options: ['Moss', 'Jade'] });
-    await project.designer.call(acceptProposal, {
-      proposalId: id,
-      acceptedOption: 'Jade',
-      replacedProposalId: null,
-    });
+    await acceptWithOption(await createProposal(server, { project, options: ['Moss', 'Jade'] }), 'Jade');
 
     const workbook = await exportAndRead();
 

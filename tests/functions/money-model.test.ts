@@ -1,16 +1,13 @@
 import * as fc from 'fast-check';
 
-import { deleteAccount } from '@/functions/src/accounts/delete-account';
-import { purgeAccount } from '@/functions/src/accounts/purge-account';
-import { MarketplaceModel, type ModelProposal, type Outcome } from '@/tests/support/server/marketplace-model';
 import { DAY_MS } from '@/domain/calendar-date';
-import { getErrorCode } from '@/domain/errors';
 import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
-import { createRep, type TestAccount } from '@/tests/support/server/accounts';
+import { createRep } from '@/tests/support/server/accounts';
 import {
   acceptAsDesigner,
   applyBlock,
   applyClosure,
+  applyDeletion,
   applyRechargeStatus,
   createRecharge,
   setLike,
@@ -19,6 +16,8 @@ import {
 } from '@/tests/support/server/arrangements';
 import { findInvariantViolations } from '@/tests/support/server/invariants';
 import { createOpenProject, createProposal, type TestProposal } from '@/tests/support/server/marketplace';
+import { MarketplaceModel, type ModelProposal, type Outcome } from '@/tests/support/server/marketplace-model';
+import { getOutcome } from '@/tests/support/server/outcome';
 import { getProposal, getWalletBalance } from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
@@ -47,7 +46,7 @@ function getItem<Item>(items: readonly Item[], index: number) {
 /** Runs the proposal trigger as Firestore would: for each proposal that a command has written. */
 async function runWithProposalTriggers(server: TestServer, action: () => Promise<unknown>): Promise<Outcome> {
   const { readTime } = await server.collections.proposals.get();
-  const outcome = await action().then(() => 'ok' as const, getErrorCode);
+  const outcome = await getOutcome(action());
   for (const { id, updateTime } of (await server.collections.proposals.get()).docs) {
     if (updateTime > readTime) await handleProposalChange(server, id);
   }
@@ -173,18 +172,13 @@ const rechargeCommands = fc
     ),
   );
 
-async function deleteAndPurge(server: TestServer, account: TestAccount) {
-  await account.call(deleteAccount, {});
-  await purgeAccount(server, account.id);
-}
-
 const deleteCommands = fc.oneof(
   repIndexes.map((repIndex) =>
     createCommand(
       `deleteRep(${repIndex})`,
       hasRep(repIndex),
       (model) => model.deleteRep(repIndex),
-      ({ server, reps }) => deleteAndPurge(server, getItem(reps, repIndex)),
+      ({ server, reps }) => applyDeletion(server, getItem(reps, repIndex)),
     ),
   ),
   projectIndexes.map((projectIndex) =>
@@ -192,7 +186,7 @@ const deleteCommands = fc.oneof(
       `deleteDesigner(${projectIndex})`,
       hasDesigner(projectIndex),
       (model) => model.deleteDesigner(projectIndex),
-      ({ server, projects }) => deleteAndPurge(server, getItem(projects, projectIndex).designer),
+      ({ server, projects }) => applyDeletion(server, getItem(projects, projectIndex).designer),
     ),
   ),
 );

@@ -1,5 +1,5 @@
 import { notifyUsers } from '@/functions/src/notifications/notify-users';
-import { createRep } from '@/tests/support/server/accounts';
+import { createRep, type RepOptions } from '@/tests/support/server/accounts';
 import { getInboxEntries, getInboxEvents, getUser } from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
@@ -35,7 +35,7 @@ test("users' text stays text in a push", async () => {
   ]);
 });
 
-test.each<[string, Parameters<typeof createRep>[1]]>([
+test.each<[string, RepOptions]>([
   ['has turned the type off', { notifPrefs: { like: false } }],
   ['has no push token', { pushToken: null, pushPlatform: null }],
 ])('a recipient who %s gets the inbox entry and no push', async (_, profile) => {

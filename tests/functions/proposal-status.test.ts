@@ -1,7 +1,7 @@
-import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
 import { markProposalsViewed } from '@/functions/src/proposals/review-proposal';
 import {
   acceptAsDesigner,
+  acceptWithOption,
   applyBlock,
   applyClosure,
   applyEdit,
@@ -119,27 +119,17 @@ describe('acceptProposal', () => {
   });
 
   test('records the chosen option', async () => {
-    const { id, designer } = await createProposal(server, { options: ['Matt', 'Gloss'] });
+    const proposal = await createProposal(server, { options: ['Matt', 'Gloss'] });
 
-    await designer.call(acceptProposal, {
-      proposalId: id,
-      acceptedOption: 'Gloss',
-      replacedProposalId: null,
-    });
+    await acceptWithOption(proposal, 'Gloss');
 
-    expect(await getProposal(server, id)).toMatchObject({ acceptedOption: 'Gloss' });
+    expect(await getProposal(server, proposal.id)).toMatchObject({ acceptedOption: 'Gloss' });
   });
 
   test('refuses an option that the proposal does not offer', async () => {
-    const { id, designer } = await createProposal(server, { options: ['Matt'] });
+    const proposal = await createProposal(server, { options: ['Matt'] });
 
-    const request = designer.call(acceptProposal, {
-      proposalId: id,
-      acceptedOption: 'Gloss',
-      replacedProposalId: null,
-    });
-
-    await expect(request).rejects.toHaveProperty('code', 'invalid-input');
+    await expect(acceptWithOption(proposal, 'Gloss')).rejects.toHaveProperty('code', 'invalid-input');
   });
 
   test('accepts one proposal in each category', async () => {

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@/domain/calendar-date';
 import { getErrorCode } from '@/domain/errors';
-import { readQuery } from '@/functions/src/core/reads';
 import { publishProject } from '@/functions/src/projects/publish-project';
 import { createDesigner, createId } from '@/tests/support/server/accounts';
 import {
@@ -13,10 +12,17 @@ import {
   buildMediaItem,
   buildProjectContent,
   buildProjectInput,
+  buildTileRequirements,
   createOpenProject,
   createProposal,
+  type ProjectOptions,
 } from '@/tests/support/server/marketplace';
-import { getProject, getProjectStats } from '@/tests/support/server/queries';
+import {
+  getProject,
+  getProjectMedia,
+  getProjectStats,
+  getStoredProjectStatus,
+} from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
 let server: TestServer;
@@ -24,13 +30,9 @@ beforeEach(() => {
   server = createTestServer();
 });
 
-async function createInput(options?: Parameters<typeof buildProjectInput>[1]) {
+async function createInput(options?: ProjectOptions) {
   const designer = await createDesigner(server);
   return { designer, input: buildProjectInput(designer.id, options) };
-}
-
-function getMedia(projectId: string) {
-  return readQuery(server.collections.media.where('projectId', '==', projectId));
 }
 
 /** Stores a draft with the photos `first` and `second`, as the app does. */
@@ -96,12 +98,11 @@ test('publishing a draft replaces its media documents', async () => {
 
   await designer.call(publishProject, buildProjectInput(designer.id, { projectId: id, media: [keptItem] }));
 
-  expect(await getMedia(id)).toMatchObject([{ order: 0, storagePath: keptItem.storagePath }]);
+  expect(await getProjectMedia(server, id)).toMatchObject([{ order: 0, storagePath: keptItem.storagePath }]);
 });
 
 test('a retry with the same content changes nothing', async () => {
-  const requirement = { quantity: 50, unit: 'm2', lossPercent: 5, location: 'Hall' } as const;
-  const { designer, input } = await createInput({ quantityRequirements: { tile: requirement } });
+  const { designer, input } = await createInput({ quantityRequirements: buildTileRequirements() });
   await designer.call(publishProject, input);
   const publishedProject = await getProject(server, input.projectId);
 
@@ -153,7 +154,7 @@ test.each([
   );
 });
 
-test.each<[string, Parameters<typeof buildProjectInput>[1]]>([
+test.each<[string, ProjectOptions]>([
   ['a blank title', { title: '   ' }],
   ['a title of 81 characters', { title: 'a'.repeat(81) }],
   ['no region', { region: null }],
@@ -188,7 +189,7 @@ test.each([
     media: input.media.map((item) => ({ ...item, fileName })),
   });
 
-  expect(await getMedia(input.projectId)).toMatchObject([{ fileName: expectedFileName }]);
+  expect(await getProjectMedia(server, input.projectId)).toMatchObject([{ fileName: expectedFileName }]);
 });
 
 test('the quantity of a category that is not selected is dropped', async () => {
@@ -251,6 +252,6 @@ describe('a draft', () => {
 
     await applyProjectStatus(server, id, 'open');
 
-    expect((await server.firestore.doc(`projects/${id}`).get()).get('status')).toBe('draft');
+    expect(await getStoredProjectStatus(server, id)).toBe('draft');
   });
 });

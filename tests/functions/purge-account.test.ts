@@ -1,15 +1,17 @@
-import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import { purgeAccount } from '@/functions/src/accounts/purge-account';
 import { requestSignInLink } from '@/functions/src/accounts/request-sign-in-link';
 import { handleBlockChange } from '@/functions/src/blocks/handle-block-change';
-import { setBlock } from '@/functions/src/blocks/set-block';
 import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
-import { closeProject } from '@/functions/src/projects/close-project';
-import { acceptProposal } from '@/functions/src/proposals/accept-proposal';
 import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
 import { createReport } from '@/functions/src/reports/create-report';
 import { requestRecharge } from '@/functions/src/wallet/recharge-requests';
-import { createAccount, createDesigner, createRep, type TestAccount } from '@/tests/support/server/accounts';
+import { createAccount, createDesigner, createRep } from '@/tests/support/server/accounts';
+import {
+  acceptWithOption,
+  applyDeletion,
+  closeAsDesigner,
+  setRepBlocked,
+} from '@/tests/support/server/arrangements';
 import { createOpenProject, createProposal, saveSettings } from '@/tests/support/server/marketplace';
 import {
   getLedgerEntry,
@@ -24,11 +26,6 @@ let server: TestServer;
 beforeEach(() => {
   server = createTestServer();
 });
-
-async function deleteAndPurge(account: TestAccount) {
-  await account.call(deleteAccount, {});
-  await purgeAccount(server, account.id);
-}
 
 async function hasAuthUser(userId: string) {
   return (await server.auth.getUsers([{ uid: userId }])).users.length === 1;
@@ -74,7 +71,7 @@ async function createActiveMarketplace() {
     details: 'PRIVATE',
   });
   await rep.call(requestSignInLink, { email: rep.email, language: 'en' });
-  await designer.call(setBlock, { repId: rep.id, isBlocked: true });
+  await setRepBlocked({ designer, rep });
   server.objectStorage.objects
     .set(imagePath, 0)
     .set(`users/${designer.id}/projects/${project.id}/photo.jpg`, 0);
@@ -93,7 +90,7 @@ describe('purgeAccount', () => {
   test('deletes an account that has no profile', async () => {
     const account = await createAccount(server);
 
-    await deleteAndPurge(account);
+    await applyDeletion(server, account);
 
     expect(await hasAuthUser(account.id)).toBe(false);
   });
@@ -144,7 +141,7 @@ describe('purgeAccount', () => {
   test.each(['designer', 'rep'] as const)("removes the files of the %s and nobody else's", async (role) => {
     const marketplace = await createActiveMarketplace();
 
-    await deleteAndPurge(marketplace[role]);
+    await applyDeletion(server, marketplace[role]);
 
     expect(server.objectStorage.removedPaths).toEqual([
       expect.stringContaining(`users/${marketplace[role].id}/`),
@@ -155,7 +152,7 @@ describe('purgeAccount', () => {
     'keeps a blocked proposal hidden after deleting the %s',
     async (role) => {
       const marketplace = await createActiveMarketplace();
-      await deleteAndPurge(marketplace[role]);
+      await applyDeletion(server, marketplace[role]);
 
       await handleBlockChange(server, { designerId: marketplace.designer.id, repId: marketplace.rep.id });
 
@@ -168,7 +165,7 @@ describe('purgeAccount of a designer', () => {
   test("leaves only the reps' proposals, reports about them and an expiring publish count", async () => {
     const { designer } = await createActiveMarketplace();
 
-    await deleteAndPurge(designer);
+    await applyDeletion(server, designer);
 
     expect(await findCollectionsContaining(designer.id)).toEqual(['proposals', 'rateLimits', 'reports']);
   });
@@ -176,7 +173,7 @@ describe('purgeAccount of a designer', () => {
   test('takes the project out of the feed and deletes its quotas', async () => {
     const { designer, project } = await createActiveMarketplace();
 
-    await deleteAndPurge(designer);
+    await applyDeletion(server, designer);
 
     expect(await findCollectionsContaining(project.id)).toEqual(['proposals', 'reports']);
   });
@@ -186,7 +183,7 @@ describe('purgeAccount of a designer', () => {
     const project = await createOpenProject(server, { title: 'PRIVATE residence' });
     await handleProjectChange(server, project.id);
 
-    await deleteAndPurge(project.designer);
+    await applyDeletion(server, project.designer);
 
     expect(await findCollectionsContaining('PRIVATE')).toEqual([]);
   });
@@ -194,16 +191,16 @@ describe('purgeAccount of a designer', () => {
   test('refunds a recent proposal on an open project', async () => {
     const { designer, rep } = await createProposal(server);
 
-    await deleteAndPurge(designer);
+    await applyDeletion(server, designer);
 
     expect(await getWalletBalance(server, rep.id)).toBe(100);
   });
 
   test('completes the refund of a cancellation whose trigger has not run', async () => {
     const { designer, rep, project } = await createProposal(server);
-    await designer.call(closeProject, { projectId: project.id, status: 'cancelled' });
+    await closeAsDesigner(project, 'cancelled');
 
-    await deleteAndPurge(designer);
+    await applyDeletion(server, designer);
 
     expect(await getWalletBalance(server, rep.id)).toBe(100);
   });
@@ -214,7 +211,7 @@ describe('purgeAccount of a designer', () => {
       .doc('projects/draft')
       .set({ designerId: designer.id, publishedAt: null, title: 7 });
 
-    await deleteAndPurge(designer);
+    await applyDeletion(server, designer);
 
     expect(await findCollectionsContaining(designer.id)).toEqual([]);
   });
@@ -222,7 +219,7 @@ describe('purgeAccount of a designer', () => {
   test("keeps another designer's project", async () => {
     const [project, otherProject] = await Promise.all([createOpenProject(server), createOpenProject(server)]);
 
-    await deleteAndPurge(project.designer);
+    await applyDeletion(server, project.designer);
 
     expect(await getProject(server, otherProject.id)).toMatchObject({ status: 'open' });
   });
@@ -232,27 +229,23 @@ describe('purgeAccount of a rep', () => {
   test('leaves their name, company, message, contact details and images in no document', async () => {
     const { rep } = await createActiveMarketplace();
 
-    await deleteAndPurge(rep);
+    await applyDeletion(server, rep);
 
     const personalValues = ['PRIVATE', rep.email, '+821020000000', 'image.jpg'];
     expect(await Promise.all(personalValues.map(findCollectionsContaining))).toEqual([[], [], [], []]);
   });
 
   test('masks the contact details that they typed into a quote', async () => {
-    const { id, rep, designer } = await createProposal(server, {
+    const proposal = await createProposal(server, {
       spec: '600×600, catalog from park@example.com',
       deliveryTerms: '현장 도착도, 문의 010-2000-0000',
       options: ['무광 (02-2000-0000)'],
     });
-    await designer.call(acceptProposal, {
-      proposalId: id,
-      acceptedOption: '무광 (02-2000-0000)',
-      replacedProposalId: null,
-    });
+    await acceptWithOption(proposal, '무광 (02-2000-0000)');
 
-    await deleteAndPurge(rep);
+    await applyDeletion(server, proposal.rep);
 
-    expect(await getProposal(server, id)).toMatchObject({
+    expect(await getProposal(server, proposal.id)).toMatchObject({
       spec: '600×600, catalog from •••',
       deliveryTerms: '현장 도착도, 문의 •••',
       options: ['무광 (•••)'],
@@ -263,7 +256,7 @@ describe('purgeAccount of a rep', () => {
   test('keeps the quote for the designer', async () => {
     const { id, rep } = await createProposal(server);
 
-    await deleteAndPurge(rep);
+    await applyDeletion(server, rep);
 
     expect(await getProposal(server, id)).toMatchObject({
       productName: 'Terrazzo 600',
@@ -275,7 +268,7 @@ describe('purgeAccount of a rep', () => {
   test('keeps the wallet as a payment record', async () => {
     const { rep } = await createProposal(server);
 
-    await deleteAndPurge(rep);
+    await applyDeletion(server, rep);
 
     expect(await getWalletBalance(server, rep.id)).toBe(90);
   });
@@ -283,7 +276,7 @@ describe('purgeAccount of a rep', () => {
   test('rejects a pending recharge', async () => {
     const { rep } = await createActiveMarketplace();
 
-    await deleteAndPurge(rep);
+    await applyDeletion(server, rep);
 
     expect(await getLedgerEntry(server, 'recharge_request')).toMatchObject({ status: 'rejected' });
   });
@@ -293,7 +286,7 @@ describe('purgeAccount interrupted by a storage outage', () => {
   async function interruptPurge() {
     const { designer, rep } = await createActiveMarketplace();
     jest.spyOn(server.objectStorage, 'removeObjects').mockRejectedValueOnce(new Error('Storage is down.'));
-    await expect(deleteAndPurge(designer)).rejects.toThrow('Storage is down.');
+    await expect(applyDeletion(server, designer)).rejects.toThrow('Storage is down.');
     return { designer, rep };
   }
 

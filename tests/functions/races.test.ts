@@ -1,7 +1,5 @@
 import { countBy, range } from 'es-toolkit';
 
-import { getErrorCode } from '@/domain/errors';
-import { closeProject } from '@/functions/src/projects/close-project';
 import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
 import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
 import { sendProposal } from '@/functions/src/proposals/send-proposal';
@@ -11,11 +9,18 @@ import {
   acceptAsDesigner,
   applyBlock,
   applyClosure,
+  closeAsDesigner,
   createRecharge,
   viewProposal,
   withdrawAsRep,
 } from '@/tests/support/server/arrangements';
-import { buildProposalInput, createOpenProject, createProposal } from '@/tests/support/server/marketplace';
+import {
+  buildProposalInput,
+  createOpenProject,
+  createProjectAndRep,
+  createProposal,
+} from '@/tests/support/server/marketplace';
+import { getOutcome } from '@/tests/support/server/outcome';
 import {
   getLedgerEntries,
   getProjectProposals,
@@ -30,9 +35,8 @@ beforeEach(() => {
   server = createTestServer();
 });
 
-/** Returns `ok` or the error code of each request. */
 function getOutcomes(requests: readonly Promise<unknown>[]) {
-  return Promise.all(requests.map((request) => request.then(() => 'ok', getErrorCode)));
+  return Promise.all(requests.map(getOutcome));
 }
 
 async function countOutcomes(requests: readonly Promise<unknown>[]) {
@@ -45,7 +49,7 @@ function connectToNewInstance({ id }: TestAccount) {
 }
 
 test('50 concurrent sends on a balance of 25 give exactly 2 proposals', async () => {
-  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server, { balance: 25 })]);
+  const { project, rep } = await createProjectAndRep(server, { balance: 25 });
 
   const outcomes = await countOutcomes(
     [rep, connectToNewInstance(rep)].flatMap((sender) =>
@@ -73,7 +77,7 @@ test('50 reps who send to one project at once all succeed, and all are counted',
 });
 
 test('a double tap on Send charges once', async () => {
-  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server)]);
+  const { project, rep } = await createProjectAndRep(server);
   const input = buildProposalInput({ projectId: project.id });
 
   const results = await Promise.all([
@@ -106,7 +110,7 @@ test('a send that races a block leaves no visible proposal', async () => {
 });
 
 test('a send that races a cancellation costs nothing', async () => {
-  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server)]);
+  const { project, rep } = await createProjectAndRep(server);
 
   const [, closureOutcome] = await getOutcomes([
     createProposal(server, { project, rep }),
@@ -130,7 +134,7 @@ test('a withdrawal that races a view refunds only if it wins', async () => {
 
 test('a withdrawal that races the refunds of a cancellation is refunded once', async () => {
   const proposal = await createProposal(server);
-  await proposal.designer.call(closeProject, { projectId: proposal.project.id, status: 'cancelled' });
+  await closeAsDesigner(proposal.project, 'cancelled');
 
   await Promise.all([handleProjectChange(server, proposal.project.id), withdrawAsRep(proposal)]);
 

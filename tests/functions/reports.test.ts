@@ -1,14 +1,13 @@
 import { range } from 'es-toolkit';
 
 import type { CallableInput } from '@/domain/callables';
-import { setBlock } from '@/functions/src/blocks/set-block';
-import { readQuery } from '@/functions/src/core/reads';
 import { purgeExpiredData } from '@/functions/src/maintenance/purge-expired-data';
 import { createReport } from '@/functions/src/reports/create-report';
-import { getReports } from '@/functions/src/reports/reports';
 import { createAccount, createDesigner, createRep } from '@/tests/support/server/accounts';
+import { setRepBlocked } from '@/tests/support/server/arrangements';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import { createProposal, type TestProposal } from '@/tests/support/server/marketplace';
+import { getAllReports } from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
 type ReportInput = CallableInput<'createReport'>;
@@ -36,30 +35,28 @@ function buildProjectReport() {
   return buildReport({ targetType: 'project', targetId: proposal.project.id });
 }
 
-function readReports() {
-  return readQuery(getReports(server));
-}
-
 test('a designer reports a proposal that they received', async () => {
   await proposal.designer.call(createReport, buildReport());
 
-  expect(await readReports()).toMatchObject([
+  expect(await getAllReports(server)).toMatchObject([
     { ...buildReport(), reporterId: proposal.designer.id, authorId: proposal.rep.id, status: 'open' },
   ]);
 });
 
 test('a designer reports a proposal after blocking its rep', async () => {
-  await proposal.designer.call(setBlock, { repId: proposal.rep.id, isBlocked: true });
+  await setRepBlocked(proposal);
 
   await proposal.designer.call(createReport, buildReport());
 
-  expect(await readReports()).toHaveLength(1);
+  expect(await getAllReports(server)).toHaveLength(1);
 });
 
 test('a rep reports a project in their feed', async () => {
   await proposal.rep.call(createReport, buildProjectReport());
 
-  expect(await readReports()).toMatchObject([{ targetType: 'project', authorId: proposal.designer.id }]);
+  expect(await getAllReports(server)).toMatchObject([
+    { targetType: 'project', authorId: proposal.designer.id },
+  ]);
 });
 
 test('the operator is e-mailed the details as plain text', async () => {
@@ -79,7 +76,7 @@ test('a retry files and mails one report', async () => {
 
   await proposal.designer.call(createReport, buildReport());
 
-  expect(await readReports()).toHaveLength(1);
+  expect(await getAllReports(server)).toHaveLength(1);
   expect(server.sentMails).toHaveLength(1);
 });
 
@@ -128,11 +125,11 @@ describe('when SMTP is down', () => {
   });
 
   test('the report is stored', async () => {
-    expect(await readReports()).toMatchObject([{ operatorMailedAt: null }]);
+    expect(await getAllReports(server)).toMatchObject([{ operatorMailedAt: null }]);
   });
 
   test('the failure is logged with only the report id', async () => {
-    const [report] = await readReports();
+    const [report] = await getAllReports(server);
 
     expect(logs).toEqual([['mailReport failed', { reportId: report?.id, errorName: 'Error' }]]);
   });

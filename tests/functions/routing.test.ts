@@ -1,5 +1,5 @@
 import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
-import { buildUser, createRep } from '@/tests/support/server/accounts';
+import { buildUser, createRep, type RepOptions } from '@/tests/support/server/accounts';
 import { applyBlock, applyEdit } from '@/tests/support/server/arrangements';
 import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { getInboxEntries, getInboxEvents } from '@/tests/support/server/queries';
@@ -40,7 +40,7 @@ test("a matching rep in the project's region gets an inbox entry", async () => {
   ]);
 });
 
-test.each<[string, Parameters<typeof createRep>[1]]>([
+test.each<[string, RepOptions]>([
   ['in another region', { regions: ['jeju'] }],
   ['of another category', { categories: ['flooring'] }],
   ['whose account is being deleted', { deletionRequestedAt: 1 }],

@@ -1,11 +1,11 @@
 import { getErrorCode } from '@/domain/errors';
-import { setBlock } from '@/functions/src/blocks/set-block';
 import { sendProposal } from '@/functions/src/proposals/send-proposal';
-import { createRep } from '@/tests/support/server/accounts';
-import { applyClosure, createProposalWithStatus } from '@/tests/support/server/arrangements';
+import { createRep, type RepOptions } from '@/tests/support/server/accounts';
+import { applyClosure, createProposalWithStatus, setRepBlocked } from '@/tests/support/server/arrangements';
 import {
   buildProposalInput,
   createOpenProject,
+  createProjectAndRep,
   createProposal,
   getDateFromToday,
   saveSettings,
@@ -23,8 +23,8 @@ beforeEach(() => {
   server = createTestServer();
 });
 
-async function createInput(repOptions?: Parameters<typeof createRep>[1]) {
-  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server, repOptions)]);
+async function createInput(repOptions?: RepOptions) {
+  const { project, rep } = await createProjectAndRep(server, repOptions);
   return { project, rep, input: buildProposalInput({ projectId: project.id }) };
 }
 
@@ -131,7 +131,7 @@ test('a refused send leaves no proposal and no charge', async () => {
 
 test('a blocked rep is refused', async () => {
   const { project, designer, rep } = await createProposal(server);
-  await designer.call(setBlock, { repId: rep.id, isBlocked: true });
+  await setRepBlocked({ designer, rep });
 
   await expect(createProposal(server, { project, rep })).rejects.toHaveProperty('code', 'blocked');
 });
@@ -165,7 +165,7 @@ test("a category that is not one of the project's is refused", async () => {
 });
 
 test('a fourth proposal is refused although the first three are withdrawn', async () => {
-  const { project, rep } = await createInput();
+  const { project, rep } = await createProjectAndRep(server);
   for (let index = 0; index < 3; index++)
     await createProposalWithStatus(server, 'withdrawn', { project, rep });
 

@@ -19,6 +19,7 @@ import {
 } from '@/tests/support/server/accounts';
 import { signInWithPassword, signInWithToken } from '@/tests/support/server/auth-api';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
+import { getOutcome } from '@/tests/support/server/outcome';
 import { getUser } from '@/tests/support/server/queries';
 import { getEmulatorServer, type TestServer } from '@/tests/support/server/test-server';
 
@@ -209,21 +210,19 @@ describe('redeemLink', () => {
   test('accepts one of two simultaneous uses of a code', async () => {
     const code = await receiveCode(createEmail());
 
-    const results = await Promise.all(
-      range(2).map(() => redeemCode(code).then(() => 'redeemed', getErrorCode)),
-    );
+    const results = await Promise.all(range(2).map(() => getOutcome(redeemCode(code))));
 
-    expect(results.sort()).toEqual(['link-invalid', 'redeemed']);
+    expect(results.sort()).toEqual(['link-invalid', 'ok']);
   });
 
   test.each([
-    [14, 'redeemed'],
+    [14, 'ok'],
     [15, 'link-expired'],
   ])('after %d minutes gives %s', async (minuteCount, expectedResult) => {
     const code = await receiveCode(createEmail());
     clockOffsetMs = minuteCount * MINUTE_MS;
 
-    expect(await redeemCode(code).then(() => 'redeemed', getErrorCode)).toBe(expectedResult);
+    expect(await getOutcome(redeemCode(code))).toBe(expectedResult);
   });
 
   test.each([

@@ -1,12 +1,10 @@
 import { range } from 'es-toolkit';
 
 import type { MediaRequest } from '@/domain/callables';
-import { handleBlockChange } from '@/functions/src/blocks/handle-block-change';
-import { setBlock } from '@/functions/src/blocks/set-block';
 import { signMediaUrls } from '@/functions/src/media/sign-media-urls';
-import { closeProject } from '@/functions/src/projects/close-project';
 import { withdrawProposal } from '@/functions/src/proposals/withdraw-proposal';
 import { createAccount, createDesigner, createRep, type TestAccount } from '@/tests/support/server/accounts';
+import { applyBlock, closeAsDesigner } from '@/tests/support/server/arrangements';
 import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { createTestServer } from '@/tests/support/server/test-server';
 
@@ -33,8 +31,7 @@ beforeAll(async () => {
   });
 
   const project = await createOpenProject(server, { designer, projectId: 'open' });
-  await createOpenProject(server, { designer, projectId: 'completed' });
-  await designer.call(closeProject, { projectId: 'completed', status: 'completed' });
+  await closeAsDesigner(await createOpenProject(server, { designer, projectId: 'completed' }), 'completed');
   await createOpenProject(server, { designer, projectId: 'draft' });
   await server.firestore.doc('projects/draft').update({ status: 'draft', publishedAt: null });
 
@@ -47,8 +44,7 @@ beforeAll(async () => {
     await createProposal(server, { project, rep: sender, proposalId, imagePaths });
   }
   await rep.call(withdrawProposal, { proposalId: 'withdrawn' });
-  await designer.call(setBlock, { repId: blockedRep.id, isBlocked: true });
-  await handleBlockChange(server, { designerId: designer.id, repId: blockedRep.id });
+  await applyBlock(server, { designer, rep: blockedRep });
 
   await server.firestore.doc('brands/doldam').set({
     name: 'Doldam',

@@ -4,20 +4,22 @@ import { getErrorCode } from '@/domain/errors';
 import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import { purgeAccount } from '@/functions/src/accounts/purge-account';
 import { handleBlockChange } from '@/functions/src/blocks/handle-block-change';
-import { setBlock } from '@/functions/src/blocks/set-block';
 import { readQuery, countDocuments } from '@/functions/src/core/reads';
-import { closeProject } from '@/functions/src/projects/close-project';
 import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
-import { updateProject } from '@/functions/src/projects/update-project';
 import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
 import { applyAdjustment } from '@/functions/src/wallet/apply-adjustment';
 import { requestRecharge } from '@/functions/src/wallet/recharge-requests';
 import { settleRecharge } from '@/functions/src/wallet/settle-recharge';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
-import { applyBlock, setLike } from '@/tests/support/server/arrangements';
+import {
+  applyBlock,
+  closeAsDesigner,
+  editAsDesigner,
+  setLike,
+  setRepBlocked,
+} from '@/tests/support/server/arrangements';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import {
-  buildProjectInput,
   createOpenProject,
   createProposal,
   saveSettings,
@@ -59,8 +61,7 @@ const CASES: {
   {
     name: 'handleProjectChange after a publish and an edit',
     trigger: runProjectTrigger,
-    act: ({ designer }) =>
-      designer.call(updateProject, buildProjectInput('designer', { projectId: 'project', title: 'Bar' })),
+    act: ({ project }) => editAsDesigner(project, { title: 'Bar' }),
   },
   {
     name: 'handleProposalChange after a Like',
@@ -75,7 +76,7 @@ const CASES: {
   {
     name: 'handleBlockChange after a block',
     trigger: runBlockTrigger,
-    act: ({ designer }) => designer.call(setBlock, { repId: 'rep', isBlocked: true }),
+    act: (proposal) => setRepBlocked(proposal),
   },
   {
     name: 'settleRecharge after a request',
@@ -203,8 +204,8 @@ describe('triggers that run out of order', () => {
     const server = createTestServer();
     const proposal = await arrangeMarketplace(server);
     await applyBlock(server, proposal);
-    await proposal.designer.call(setBlock, { repId: 'rep', isBlocked: false });
-    await proposal.designer.call(closeProject, { projectId: 'project', status: 'cancelled' });
+    await setRepBlocked(proposal, false);
+    await closeAsDesigner(proposal.project, 'cancelled');
     await proposal.rep.call(requestRecharge, { requestId: 'request', packageId: 'starter' });
     await server.firestore.doc('ledger/recharge_request').update({ status: 'confirmed' });
     await server.firestore.doc('adjustments/correction').set({ repId: 'rep', amount: 5 });
@@ -224,7 +225,7 @@ describe('triggers that run out of order', () => {
   test('do not hide proposals when the event of a block arrives after its unblock', async () => {
     const server = createTestServer();
     const proposal = await arrangeMarketplace(server);
-    await proposal.designer.call(setBlock, { repId: 'rep', isBlocked: true });
+    await setRepBlocked(proposal);
     await applyBlock(server, proposal, false);
 
     await runBlockTrigger(server);

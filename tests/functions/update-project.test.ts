@@ -1,9 +1,19 @@
-import { readDocument } from '@/functions/src/core/reads';
 import { handleProjectChange } from '@/functions/src/projects/handle-project-change';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
 import { applyClosure, applyEdit, createProposalWithStatus } from '@/tests/support/server/arrangements';
-import { buildMediaItem, createOpenProject, createProposal } from '@/tests/support/server/marketplace';
-import { getInboxEntries, getInboxEvents, getProject, getProposal } from '@/tests/support/server/queries';
+import {
+  buildMediaItem,
+  buildTileRequirements,
+  createOpenProject,
+  createProposal,
+} from '@/tests/support/server/marketplace';
+import {
+  getFeedIndexEntry,
+  getInboxEntries,
+  getInboxEvents,
+  getProject,
+  getProposal,
+} from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
 let server: TestServer;
@@ -16,7 +26,7 @@ test('updateProject moves the feed index entry to the new region', async () => {
 
   await applyEdit(server, project, { region: 'busan' });
 
-  expect(await readDocument(server.collections.feedIndex.doc(project.id))).toMatchObject({
+  expect(await getFeedIndexEntry(server, project.id)).toMatchObject({
     region: 'busan',
     updatedAt: (await getProject(server, project.id))?.updatedAt,
   });
@@ -107,11 +117,10 @@ test("an edit updates the proposals' copies of the project", async () => {
 });
 
 test('a proposal keeps the quantity that it was quoted for', async () => {
-  const requirement = { quantity: 50, unit: 'm2', lossPercent: 5, location: '' } as const;
-  const project = await createOpenProject(server, { quantityRequirements: { tile: requirement } });
+  const project = await createOpenProject(server, { quantityRequirements: buildTileRequirements(50) });
   const proposal = await createProposal(server, { project });
 
-  await applyEdit(server, project, { quantityRequirements: { tile: { ...requirement, quantity: 80 } } });
+  await applyEdit(server, project, { quantityRequirements: buildTileRequirements(80) });
 
   expect(await getProposal(server, proposal.id)).toMatchObject({ quotedRequirement: { quantity: 50 } });
 });

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { sortBy } from 'es-toolkit';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import type { TestInstance } from 'test-renderer';
 
 import type { TestProject, TestProposal } from '../server/marketplace';
+import { sortByRowOffset } from './list-queries';
 import { renderApp } from './render-app';
 import { pressControl } from './user-actions';
 
@@ -29,17 +27,10 @@ export function selectForComparison(productName: string) {
   return pressControl(`Select ${productName} to compare`, 'checkbox');
 }
 
-/** FlashList recycles its rows, so their order on screen follows their offsets and not the tree. */
-function getOffsetTop(element: TestInstance | null): number {
-  if (element === null) return 0;
-  const top = StyleSheet.flatten(element.props.style as StyleProp<ViewStyle>)?.top;
-  return (typeof top === 'number' ? top : 0) + getOffsetTop(element.parent);
-}
-
 /** The products of the mounted proposal rows, from top to bottom. */
 export function getListedProducts() {
   const likeButtons = screen.queryAllByLabelText(/^(Like|Unlike) /);
-  return sortBy(likeButtons, [getOffsetTop]).map((button) =>
+  return sortByRowOffset(likeButtons).map((button) =>
     String(button.props.accessibilityLabel).replace(/^\S+ /, ''),
   );
 }

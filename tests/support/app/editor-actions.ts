@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { sortBy } from 'es-toolkit';
 
-import { readQuery } from '@/functions/src/core/reads';
-
+import { getDesignerProjects } from '../server/queries';
 import type { TestServer } from '../server/test-server';
 import { fillField, pressControl, pressText } from './user-actions';
 
@@ -35,14 +33,6 @@ export async function fillRequiredProposalFields() {
 export async function sendAndConfirm() {
   await pressControl('Send');
   await pressControl('Send for 10 points');
-}
-
-export function getDesignerProjects(server: TestServer, designerId: string) {
-  return readQuery(server.collections.projects.where('designerId', '==', designerId));
-}
-
-export async function getProjectMedia(server: TestServer, projectId: string) {
-  return sortBy(await readQuery(server.collections.media.where('projectId', '==', projectId)), ['order']);
 }
 
 /** Waits until the designer has exactly one project on the server, and returns it. */

@@ -11,7 +11,12 @@ function getRowOffset(element: TestInstance | null): number {
     : getRowOffset(element.parent);
 }
 
-/** The matching texts of a FlashList from top to bottom. It recycles rows, so their order in the tree differs. */
+/** Sorts elements of a FlashList from top to bottom. It recycles rows, so their order in the tree differs. */
+export function sortByRowOffset(elements: TestInstance[]) {
+  return sortBy(elements, [getRowOffset]);
+}
+
+/** The matching texts of a FlashList from top to bottom. */
 export function getListTexts(pattern: RegExp) {
-  return sortBy(screen.queryAllByText(pattern), [getRowOffset]).map(({ children }) => children[0]);
+  return sortByRowOffset(screen.queryAllByText(pattern)).map(({ children }) => children[0]);
 }

@@ -84,10 +84,12 @@ export async function createDesigner(server: TestServer, user: Partial<User> = {
   return account;
 }
 
+export type RepOptions = Partial<User> & { balance?: number };
+
 /** By default the rep sells tile in Seoul. `balance` comes from one adjustment entry in the ledger. */
 export async function createRep(
   server: TestServer,
-  { balance = 100, ...user }: Partial<User> & { balance?: number } = {},
+  { balance = 100, ...user }: RepOptions = {},
 ): Promise<TestAccount> {
   const { users, wallets } = server.collections;
   const account = await createAccount(server, user.id ?? createId('rep'));

@@ -1,5 +1,7 @@
 import { DAY_MS, getSeoulDate, HOUR_MS } from '@/domain/calendar-date';
 import type { ProposalStatus } from '@/domain/proposal';
+import { deleteAccount } from '@/functions/src/accounts/delete-account';
+import { purgeAccount } from '@/functions/src/accounts/purge-account';
 import { handleBlockChange } from '@/functions/src/blocks/handle-block-change';
 import { setBlock } from '@/functions/src/blocks/set-block';
 import { closeProject } from '@/functions/src/projects/close-project';
@@ -16,10 +18,14 @@ import {
   buildProjectInput,
   createProposal,
   saveSettings,
+  type ProjectOptions,
   type TestProject,
   type TestProposal,
 } from './marketplace';
 import type { TestServer } from './test-server';
+
+type Parties = Pick<TestProposal, 'designer' | 'rep'>;
+type ClosedStatus = 'completed' | 'cancelled';
 
 export function viewProposal({ id, designer }: TestProposal) {
   return designer.call(markProposalsViewed, { proposalIds: [id] });
@@ -33,8 +39,24 @@ export function acceptAsDesigner({ id, designer }: TestProposal, replacedProposa
   return designer.call(acceptProposal, { proposalId: id, acceptedOption: null, replacedProposalId });
 }
 
+export function acceptWithOption({ id, designer }: TestProposal, acceptedOption: string) {
+  return designer.call(acceptProposal, { proposalId: id, acceptedOption, replacedProposalId: null });
+}
+
 export function withdrawAsRep({ id, rep }: TestProposal) {
   return rep.call(withdrawProposal, { proposalId: id });
+}
+
+export function setRepBlocked({ designer, rep }: Parties, isBlocked = true) {
+  return designer.call(setBlock, { repId: rep.id, isBlocked });
+}
+
+export function editAsDesigner({ id, designer }: TestProject, content: ProjectOptions) {
+  return designer.call(updateProject, buildProjectInput(designer.id, { ...content, projectId: id }));
+}
+
+export function closeAsDesigner({ id, designer }: TestProject, status: ClosedStatus) {
+  return designer.call(closeProject, { projectId: id, status });
 }
 
 const ACTION_BY_STATUS = {
@@ -57,31 +79,24 @@ export async function createProposalWithStatus(
 
 // Each of the following makes a change and then runs its trigger in this process.
 
-export async function applyBlock(
-  server: TestServer,
-  { designer, rep }: Pick<TestProposal, 'designer' | 'rep'>,
-  isBlocked = true,
-) {
-  await designer.call(setBlock, { repId: rep.id, isBlocked });
-  await handleBlockChange(server, { designerId: designer.id, repId: rep.id });
+export async function applyBlock(server: TestServer, parties: Parties, isBlocked = true) {
+  await setRepBlocked(parties, isBlocked);
+  await handleBlockChange(server, { designerId: parties.designer.id, repId: parties.rep.id });
 }
 
-export async function applyEdit(
-  server: TestServer,
-  { id, designer }: TestProject,
-  content: Parameters<typeof buildProjectInput>[1],
-) {
-  await designer.call(updateProject, buildProjectInput(designer.id, { ...content, projectId: id }));
-  await handleProjectChange(server, id);
-}
-
-export async function applyClosure(
-  server: TestServer,
-  project: TestProject,
-  status: 'completed' | 'cancelled',
-) {
-  await project.designer.call(closeProject, { projectId: project.id, status });
+export async function applyEdit(server: TestServer, project: TestProject, content: ProjectOptions) {
+  await editAsDesigner(project, content);
   await handleProjectChange(server, project.id);
+}
+
+export async function applyClosure(server: TestServer, project: TestProject, status: ClosedStatus) {
+  await closeAsDesigner(project, status);
+  await handleProjectChange(server, project.id);
+}
+
+export async function applyDeletion(server: TestServer, account: TestAccount) {
+  await account.call(deleteAccount, {});
+  await purgeAccount(server, account.id);
 }
 
 /** Types `status` into a project in the console. */

@@ -8,7 +8,7 @@ import { getProjectPrefix } from '@/domain/storage-paths';
 import { publishProject } from '@/functions/src/projects/publish-project';
 import { sendProposal } from '@/functions/src/proposals/send-proposal';
 
-import { createDesigner, createId, createRep, type TestAccount } from './accounts';
+import { createDesigner, createId, createRep, type RepOptions, type TestAccount } from './accounts';
 import type { TestServer } from './test-server';
 
 export const TEST_SETTINGS: MarketplaceSettings = {
@@ -46,6 +46,11 @@ export function buildProjectContent(overrides: Partial<ProjectContent> = {}): Pr
   };
 }
 
+/** `quantity` m² of tile with 5% loss. At 50 m², the default proposal totals ₩1,813,240. */
+export function buildTileRequirements(quantity = 50): ProjectContent['quantityRequirements'] {
+  return { tile: { quantity, unit: 'm2', lossPercent: 5, location: '' } };
+}
+
 /** A photo stored as `{fileId}.jpg` under the project's prefix. */
 export function buildMediaItem(designerId: string, projectId: string, fileId = 'photo'): MediaItem {
   const prefix = getProjectPrefix(designerId, projectId);
@@ -60,7 +65,7 @@ export function buildMediaItem(designerId: string, projectId: string, fileId = '
   };
 }
 
-type ProjectOptions = Partial<ProjectContent> & { projectId?: string; media?: MediaItem[] };
+export type ProjectOptions = Partial<ProjectContent> & { projectId?: string; media?: MediaItem[] };
 
 /** The input of `publishProject` and `updateProject`. */
 export function buildProjectInput(
@@ -88,6 +93,12 @@ export async function createOpenProject(
   const input = buildProjectInput(owner.id, options);
   await owner.call(publishProject, input);
   return { id: input.projectId, designer: owner };
+}
+
+/** An open project, and a matching rep who has not sent a proposal to it. */
+export async function createProjectAndRep(server: TestServer, repOptions?: RepOptions) {
+  const [project, rep] = await Promise.all([createOpenProject(server), createRep(server, repOptions)]);
+  return { project, rep };
 }
 
 type ProposalOptions = Partial<ProposalContent> & { proposalId?: string; expectedCost?: number };

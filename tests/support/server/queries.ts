@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import { readDocument, readQuery } from '@/functions/src/core/reads';
+import { getReports } from '@/functions/src/reports/reports';
 
 import type { TestServer } from './test-server';
 
@@ -14,6 +15,23 @@ export function getUser(server: TestServer, userId: string) {
 
 export function getProject(server: TestServer, projectId: string) {
   return readDocument(server.collections.projects.doc(projectId));
+}
+
+export function getDesignerProjects(server: TestServer, designerId: string) {
+  return readQuery(server.collections.projects.where('designerId', '==', designerId));
+}
+
+export async function getProjectMedia(server: TestServer, projectId: string) {
+  return sortBy(await readQuery(server.collections.media.where('projectId', '==', projectId)), ['order']);
+}
+
+/** The `status` field as stored, before the schema normalises it. */
+export async function getStoredProjectStatus(server: TestServer, projectId: string): Promise<unknown> {
+  return (await server.firestore.doc(`projects/${projectId}`).get()).get('status');
+}
+
+export function getFeedIndexEntry(server: TestServer, projectId: string) {
+  return readDocument(server.collections.feedIndex.doc(projectId));
 }
 
 export function getProjectStats(server: TestServer, projectId: string) {
@@ -46,4 +64,8 @@ export async function getInboxEntries(server: TestServer, userId: string) {
 
 export async function getInboxEvents(server: TestServer, userId: string) {
   return (await getInboxEntries(server, userId)).map(({ event }) => event);
+}
+
+export function getAllReports(server: TestServer) {
+  return readQuery(getReports(server));
 }
