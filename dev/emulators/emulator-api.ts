@@ -49,6 +49,13 @@ export async function enableEmailPrivacy(): Promise<void> {
   });
 }
 
+/** Returns the type of each mail that Auth would have sent to `recipient`, such as `VERIFY_EMAIL`. */
+export async function getAuthMailTypes(recipient: string): Promise<string[]> {
+  const response = await sendRequest('GET', `${getProjectUrl('auth', EMULATOR_PROJECT_ID)}/oobCodes`);
+  const { oobCodes } = (await response.json()) as { oobCodes: { email: string; requestType: string }[] };
+  return oobCodes.filter(({ email }) => email === recipient).map(({ requestType }) => requestType);
+}
+
 /** Returns the mails that the local SMTP server received for `recipient`, oldest first. */
 export async function getReceivedMails(recipient: string): Promise<ReceivedMail[]> {
   const response = await sendRequest('GET', getLoopbackUrl('mailbox'));

@@ -61,6 +61,29 @@ test('a project that only Home has shown opens offline after a restart', async (
   expect(await screen.findByText('Warm, matt finishes')).toBeOnTheScreen();
 });
 
+test('Edit project opens the editor with the project’s brief', async () => {
+  await renderProjectDetail(await createOpenProject(server, { notes: 'Warm, matt finishes' }));
+
+  await chooseMenuAction(/Edit project/);
+
+  expect(await screen.findByDisplayValue('Warm, matt finishes')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save changes' })).toBeOnTheScreen();
+});
+
+test.each(['completed', 'cancelled'] as const)(
+  'the menu of a %s project cannot edit or close it',
+  async (status) => {
+    const project = await createOpenProject(server);
+    await closeAsDesigner(project, status);
+    await renderProjectDetail(project);
+
+    await pressControl('More actions');
+
+    await screen.findByText('Duplicate');
+    expect(screen.queryAllByText(/^(Edit project|Close as completed|Cancel project)$/)).toEqual([]);
+  },
+);
+
 test('completing a project closes it', async () => {
   const project = await createOpenProject(server);
   await renderProjectDetail(project);

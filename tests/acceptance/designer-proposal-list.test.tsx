@@ -43,8 +43,8 @@ function getRenderMarkers() {
   );
 }
 
-test('acceptance check 7: a liked proposal appears under the Liked filter, and its rep is notified', async () => {
-  const { project, rep } = await createProposal(server, { productName: 'Celadon brick' });
+test('acceptance check 7: a liked proposal appears under the Liked filter', async () => {
+  const { project } = await createProposal(server, { productName: 'Celadon brick' });
   await createProposal(server, { project, productName: 'Terrazzo 600' });
   await renderProjectDetail(project);
 
@@ -52,6 +52,15 @@ test('acceptance check 7: a liked proposal appears under the Liked filter, and i
   await pressControl('Liked only', 'checkbox');
 
   await waitFor(() => expect(getListedProducts()).toEqual(['Celadon brick']));
+});
+
+test('acceptance check 7: the rep of a liked proposal is notified', async () => {
+  const { id, project, rep } = await createProposal(server, { productName: 'Celadon brick' });
+  await renderProjectDetail(project);
+
+  await pressControl('Like Celadon brick');
+  await waitFor(async () => expect((await getProposal(server, id))?.status).toBe('liked'));
+
   await renderApp({ account: rep, initialUrl: '/notifications' });
   expect(await screen.findByText('The designer of Seongsu café liked Celadon brick.')).toBeOnTheScreen();
 });
@@ -142,6 +151,17 @@ test.each([
   await waitFor(() => expect(getListedProducts()).toEqual([...expectedProducts, 'No coverage']));
 });
 
+test('sorting by Delivery date lists the earliest delivery first', async () => {
+  const { project } = await createProposal(server, { productName: 'March', deliveryDate: '2099-03-02' });
+  await createProposal(server, { project, productName: 'April', deliveryDate: '2099-04-01' });
+  await renderProjectDetail(project);
+
+  await pressControl('Sort by: Newest');
+  await pressControl(/Delivery date/, 'radio');
+
+  await waitFor(() => expect(getListedProducts()).toEqual(['March', 'April']));
+});
+
 test('the category filter shows only that category', async () => {
   const project = await createOpenProject(server, { categories: ['tile', 'stone'] });
   await createProposal(server, { project });
@@ -169,7 +189,9 @@ test('a withdrawn proposal leaves the open list and the selection', async () => 
 
 test('a fifth selection is refused with the limit', async () => {
   const project = await createOpenProject(server);
-  await storeProposals(project, 5);
+  await Promise.all(
+    range(5).map((index) => createProposal(server, { project, productName: `Tile ${index}` })),
+  );
   await renderProjectDetail(project);
 
   for (const index of range(5)) await selectForComparison(`Tile ${index}`);

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import {
   chooseMenuAction,
   renderProjectDetail,
@@ -9,7 +10,14 @@ import {
 import { renderApp } from '@/tests/support/app/render-app';
 import { pressControl, pressText } from '@/tests/support/app/user-actions';
 import { createRep } from '@/tests/support/server/accounts';
-import { acceptAsDesigner, editAsDesigner, setRepBlocked } from '@/tests/support/server/arrangements';
+import {
+  acceptAsDesigner,
+  acceptWithOption,
+  closeAsDesigner,
+  createProposalWithStatus,
+  editAsDesigner,
+  setRepBlocked,
+} from '@/tests/support/server/arrangements';
 import {
   buildTileRequirements,
   createOpenProject,
@@ -40,7 +48,7 @@ test('acceptance check 6: opening a sent proposal changes the rep’s badge to v
   expect(await screen.findByRole('button', { name: /Terrazzo 600.*Viewed/ })).toBeOnTheScreen();
 });
 
-describe('after a block', () => {
+describe('after the designer blocks a rep', () => {
   test('acceptance check 8: their proposals vanish from the designer’s list', async () => {
     await blockFromProposalDetail(await createProposal(server));
 
@@ -113,6 +121,18 @@ test('an open proposal disappears when its rep is blocked from another phone', a
   expect(await screen.findByText('This proposal is no longer available')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Like', 'viewed', 'liked'],
+  ['Unlike', 'liked', 'viewed'],
+] as const)('%s turns a %s proposal into a %s one', async (action, status, expectedStatus) => {
+  const proposal = await createProposalWithStatus(server, status);
+  await renderProposalDetail(proposal);
+
+  await pressControl(`${action} Terrazzo 600`);
+
+  await waitFor(async () => expect((await getProposal(server, proposal.id))?.status).toBe(expectedStatus));
+});
+
 test('Accept records the chosen option', async () => {
   const proposal = await createProposal(server, { options: ['Moss', 'Jade'] });
   await renderProposalDetail(proposal);
@@ -126,6 +146,44 @@ test('Accept records the chosen option', async () => {
     status: 'accepted',
     acceptedOption: 'Jade',
   });
+});
+
+test('Change option replaces the option of an accepted proposal', async () => {
+  const proposal = await createProposal(server, { options: ['Moss', 'Jade'] });
+  await acceptWithOption(proposal, 'Jade');
+  await renderProposalDetail(proposal);
+  await chooseMenuAction(/Change option/);
+  await pressControl('Moss', 'radio');
+
+  await pressControl('Save option');
+
+  await screen.findByText('Moss · chosen');
+  expect(await getProposal(server, proposal.id)).toMatchObject({
+    status: 'accepted',
+    acceptedOption: 'Moss',
+  });
+});
+
+test.each([
+  ['is not accepted', 'viewed', ['Moss']],
+  ['has no options', 'accepted', []],
+] as const)('the menu of a proposal that %s has no Change option', async (_title, status, options) => {
+  await renderProposalDetail(await createProposalWithStatus(server, status, { options: [...options] }));
+
+  await pressControl('More actions');
+
+  await screen.findByText('Report this proposal');
+  expect(screen.queryByText('Change option')).not.toBeOnTheScreen();
+});
+
+test('in a cancelled project, Accept is disabled and says why', async () => {
+  const proposal = await createProposal(server);
+  await closeAsDesigner(proposal.project, 'cancelled');
+
+  await renderProposalDetail(proposal);
+
+  await screen.findByText('This project is cancelled, so nothing can be accepted.');
+  expect(screen.getByRole('button', { name: 'Accept for tile' })).toBeDisabled();
 });
 
 test('accepting a second proposal names the first, and replaces it', async () => {
@@ -162,6 +220,25 @@ test('after the quantity changes, the proposal says what it was quoted for and p
 
   expect(await screen.findByText('Quoted for 50 m²')).toBeOnTheScreen();
   expect(screen.getByText('₩2,145,880')).toBeOnTheScreen();
+});
+
+test('the proposal shows the rep’s name, company, phone and e-mail', async () => {
+  const rep = await createRep(server, { phone: '+821020000000' });
+
+  await renderProposalDetail(await createProposal(server, { rep }));
+
+  expect(await screen.findByText('Park Junho')).toBeOnTheScreen();
+  expect(screen.getByText('Doldam Tile')).toBeOnTheScreen();
+  expect(screen.getByText(`010-2000-0000 · ${rep.email}`)).toBeOnTheScreen();
+});
+
+test('the proposal of a deleted rep says that they have left', async () => {
+  const proposal = await createProposal(server);
+  await proposal.rep.call(deleteAccount, {});
+
+  await renderProposalDetail(proposal);
+
+  expect(await screen.findByText('This rep has left Gyeol')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/calendar-date';
+import { getListTexts } from '@/tests/support/app/list-queries';
 import { renderApp } from '@/tests/support/app/render-app';
 import { pressControl, pressText, waitUntilTextIsGone } from '@/tests/support/app/user-actions';
 import {
   acceptAsDesigner,
   closeAsDesigner,
+  createProposalWithStatus,
   editAsDesigner,
   setLike,
   setRepBlocked,
@@ -129,6 +131,18 @@ describe('Proposal Detail', () => {
 
     expect(await screen.findByText('Quoted for 50 m²')).toBeOnTheScreen();
   });
+});
+
+test('the Sent tab of History lists every proposal', async () => {
+  const { rep } = await createProposalWithStatus(server, 'accepted');
+  await createProposal(server, { rep, productName: 'Cotto 200' });
+
+  await renderApp({ account: rep, initialUrl: '/rep/history' });
+
+  await screen.findByRole('tab', { name: 'Sent 2', selected: true });
+  await waitFor(() =>
+    expect(getListTexts(/^(Terrazzo 600|Cotto 200)$/)).toEqual(['Cotto 200', 'Terrazzo 600']),
+  );
 });
 
 test('the Accepted tab of History lists only accepted proposals, with their project’s state', async () => {

@@ -4,10 +4,12 @@ import { range } from 'es-toolkit';
 
 import { getRecordedPushes } from '@/dev/functions/recorded-pushes';
 import type { InboxEntry } from '@/domain/notification';
+import { waitForPushRegistration } from '@/tests/support/app/push-registration';
 import { renderApp } from '@/tests/support/app/render-app';
 import { createTestDevice } from '@/tests/support/app/test-device';
 import { pressControl, pressText, scrollList } from '@/tests/support/app/user-actions';
-import { createDesigner, createRep } from '@/tests/support/server/accounts';
+import { createDesigner, createRep, type TestAccount } from '@/tests/support/server/accounts';
+import { editAsDesigner } from '@/tests/support/server/arrangements';
 import { createBulkDataServer, createInboxEntries } from '@/tests/support/server/bulk-data';
 import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { getInboxEntries, getUser } from '@/tests/support/server/queries';
@@ -45,15 +47,11 @@ function buildProposalPush(userId: string, proposalId: string) {
   } as const;
 }
 
-async function waitForPushToken(userId: string, expectedToken: string | null) {
-  await waitFor(async () => expect((await getUser(server, userId))?.pushToken).toBe(expectedToken));
-}
-
 test('acceptance check 10: with the "new proposal" push off, a proposal reaches the inbox and sends no push', async () => {
   const project = await createOpenProject(server, { title: 'Seongsu café' });
   const { designer } = project;
   const app = await renderApp({ account: designer, initialUrl: '/designer/settings' });
-  await waitForPushToken(designer.id, app.pushService.registration.token);
+  await waitForPushRegistration(server, designer.id, app);
   await pressControl(/^New proposals/, 'switch');
   await waitFor(async () =>
     expect((await getUser(server, designer.id))?.notifPrefs.new_proposal).toBe(false),
@@ -63,6 +61,9 @@ test('acceptance check 10: with the "new proposal" push off, a proposal reaches 
   await pressControl(/^Notifications/);
 
   expect(await screen.findByText(/proposed Celadon brick for Seongsu café/)).toBeOnTheScreen();
+  expect(await getInboxEntries(server, designer.id)).toContainEqual(
+    expect.objectContaining({ event: 'proposal_received', isPushPending: false, pushedAt: null }),
+  );
   const pushes = await getRecordedPushes(server.firestore, designer.id);
   expect(pushes.map(({ data }) => data.event)).not.toContain('proposal_received');
 });
@@ -71,7 +72,7 @@ test('with the "new proposal" push on, a proposal is pushed to the phone that si
   const project = await createOpenProject(server);
   const app = await renderApp({ account: project.designer });
   const { token } = app.pushService.registration;
-  await waitForPushToken(project.designer.id, token);
+  await waitForPushRegistration(server, project.designer.id, app);
 
   await createProposal(server, { project });
 
@@ -87,6 +88,26 @@ test('an inbox entry opens its proposal', async () => {
   await renderApp({ account: designer, initialUrl: '/notifications' });
 
   await pressText('New proposal');
+
+  expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
+});
+
+test('a rep’s entry about a new project opens the project', async () => {
+  const rep = await createRep(server);
+  await createOpenProject(server, { notes: 'Warm, matt finishes' });
+  await renderApp({ account: rep, initialUrl: '/notifications' });
+
+  await pressText('New project in your region');
+
+  expect(await screen.findByText('Warm, matt finishes')).toBeOnTheScreen();
+});
+
+test('a rep’s entry about an edited project opens their proposal', async () => {
+  const { project, rep } = await createProposal(server, { spec: '75 × 300 mm' });
+  await editAsDesigner(project, { title: 'Seongsu bakery' });
+  await renderApp({ account: rep, initialUrl: '/notifications' });
+
+  await pressText('Project updated');
 
   expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
 });
@@ -173,23 +194,39 @@ test('a push closes the sheet of the screen that it covers', async () => {
   expect(await screen.findByText('75 × 300 mm')).toBeOnTheScreen();
 });
 
-test('an inbox of 5,000 entries is read one page at a time, and only visible rows are mounted', async () => {
+describe('an inbox of 5,000 entries', () => {
   const bulkServer = createBulkDataServer();
-  const rep = await createRep(bulkServer);
-  await createInboxEntries(bulkServer, rep.id, 5000);
-  const app = await renderApp({
-    account: rep,
-    projectId: bulkServer.projectId,
-    initialUrl: '/notifications',
+  let rep: TestAccount;
+  beforeAll(async () => {
+    rep = await createRep(bulkServer);
+    await createInboxEntries(bulkServer, rep.id, 5000);
   });
-  await screen.findByText('Project 0 is open for proposals.');
-  expect(app.countDocumentReads('notifications')).toBe(30);
 
-  await scrollList('inbox-list', 2500);
+  async function openInbox() {
+    const app = await renderApp({
+      account: rep,
+      projectId: bulkServer.projectId,
+      initialUrl: '/notifications',
+    });
+    await screen.findByText('Project 0 is open for proposals.');
+    return app;
+  }
 
-  expect(await screen.findByText('Project 30 is open for proposals.')).toBeOnTheScreen();
-  expect(screen.queryByText('Project 0 is open for proposals.')).toBeNull();
-}, 120_000);
+  test('opens with one page of 30 entries', async () => {
+    const app = await openInbox();
+
+    expect(app.countDocumentReads('notifications')).toBe(30);
+  });
+
+  test('mounts the rows of the next page in place of the first ones when scrolled', async () => {
+    await openInbox();
+
+    await scrollList('inbox-list', 2500);
+
+    expect(await screen.findByText('Project 30 is open for proposals.')).toBeOnTheScreen();
+    expect(screen.queryByText('Project 0 is open for proposals.')).toBeNull();
+  });
+});
 
 test('Mark all read also covers entries beyond the loaded page', async () => {
   const rep = await createRep(server);
@@ -198,7 +235,10 @@ test('Mark all read also covers entries beyond the loaded page', async () => {
 
   await pressControl('Mark all read');
 
-  const unreadEntries = server.collections.notifications.where('read', '==', false).count();
+  const unreadEntries = server.collections.notifications
+    .where('userId', '==', rep.id)
+    .where('read', '==', false)
+    .count();
   await waitFor(async () => expect((await unreadEntries.get()).data().count).toBe(0), {
     interval: 500,
     timeout: 60_000,

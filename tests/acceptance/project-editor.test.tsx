@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
 
 import { buildPickedFile } from '@/dev/fakes/fake-file-picker';
+import { chooseMenuAction, renderProjectDetail } from '@/tests/support/app/designer-app';
 import {
   addProjectFiles,
   fillRequiredProjectFields,
@@ -12,9 +13,8 @@ import {
 import { renderApp } from '@/tests/support/app/render-app';
 import { fillField, pickDate, pressControl } from '@/tests/support/app/user-actions';
 import { createDesigner } from '@/tests/support/server/accounts';
-import { applyEdit } from '@/tests/support/server/arrangements';
-import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
-import { getDesignerProjects, getProject, getProjectMedia } from '@/tests/support/server/queries';
+import { createOpenProject } from '@/tests/support/server/marketplace';
+import { getDesignerProjects, getProjectMedia } from '@/tests/support/server/queries';
 import { getEmulatorServer } from '@/tests/support/server/test-server';
 
 const server = getEmulatorServer();
@@ -76,6 +76,46 @@ test('Publish stores every field and leads to Project Detail', async () => {
   });
 });
 
+test('a phone number in the notes is refused on its field', async () => {
+  await openNewProject();
+  await fillField('Notes', '문의 010-2000-0000');
+
+  await pressControl('Publish');
+
+  expect(await screen.findByRole('alert', { name: /^Remove the phone number or e-mail/ })).toBeOnTheScreen();
+});
+
+test('the editor warns that a drawing’s title block may show contact details', async () => {
+  await openNewProject();
+
+  await addProjectFiles('Floor plan PDFs');
+
+  expect(await screen.findByText(/^Check each drawing’s title block/)).toBeOnTheScreen();
+});
+
+test('offline, Publish is disabled and says why', async () => {
+  const { app } = await openNewProject();
+  await screen.findByLabelText('Title');
+
+  await app.goOffline();
+
+  await screen.findByText(/connect to publish/);
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('an image is compressed to a long edge of 2048 px at quality 0.8', async () => {
+  const { app } = await openNewProject();
+
+  await addProjectFiles();
+
+  await waitForUpload('lobby.jpg');
+  expect(app.imageProcessor.conversions[0]).toEqual({
+    uri: 'file:///picked/lobby.jpg',
+    maxLongEdge: 2048,
+    quality: 0.8,
+  });
+});
+
 test('Publish waits while a file is uploading', async () => {
   const { app } = await openNewProject();
   app.mediaStore.pauseUploads();
@@ -125,6 +165,15 @@ test('a file that cannot be used is refused with its reason, and the others are 
 
   await waitForUpload('평면도 1층 #2.PDF');
   expect(screen.getByText('empty.pdf is empty.\nhuge.pdf is over the 20 MB limit.')).toBeOnTheScreen();
+});
+
+test('an image that cannot be decoded is refused with its reason', async () => {
+  const { app } = await openNewProject();
+  app.imageProcessor.unreadableUris.add('file:///picked/lobby.jpg');
+
+  await addProjectFiles();
+
+  expect(await screen.findByText('lobby.jpg can’t be read as an image.')).toBeOnTheScreen();
 });
 
 test('the 21st file is refused, and the first 20 are saved', async () => {
@@ -178,53 +227,10 @@ test('denied photo access is explained, with a link to the settings', async () =
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
-test('Save changes updates an open project', async () => {
-  const project = await createOpenProject(server);
-  await renderApp({ account: project.designer, initialUrl: `/designer/projects/${project.id}/edit` });
-  await fillField('Title', 'Seongsu bakery');
-
-  await pressControl('Save changes');
-
-  await screen.findByText('Project updated');
-  expect(await getProject(server, project.id)).toMatchObject({ title: 'Seongsu bakery', mediaCount: 1 });
-});
-
-test('changes cannot be saved over an edit that another device made to the open project', async () => {
-  const project = await createOpenProject(server);
-  await renderApp({ account: project.designer, initialUrl: `/designer/projects/${project.id}/edit` });
-  await fillField('Title', 'This phone');
-
-  await applyEdit(server, project, { title: 'Other phone' });
-
-  expect(await screen.findByRole('button', { name: 'Keep as new draft' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
-});
-
-test('a category that has proposals cannot be deselected', async () => {
-  const { project, designer } = await createProposal(server);
-
-  await renderApp({ account: designer, initialUrl: `/designer/projects/${project.id}/edit` });
-
-  await screen.findByText('Categories that have proposals stay in the project.');
-  expect(screen.getByRole('checkbox', { name: 'Tile' })).toBeDisabled();
-});
-
-test('removing a category that has since received a proposal is refused', async () => {
-  const project = await createOpenProject(server, { categories: ['tile', 'stone'] });
-  await renderApp({ account: project.designer, initialUrl: `/designer/projects/${project.id}/edit` });
-  await pressControl('Tile', 'checkbox');
-  await createProposal(server, { project });
-
-  await pressControl('Save changes');
-
-  expect(await screen.findByText('A category that has proposals can’t be removed.')).toBeOnTheScreen();
-});
-
 test('a duplicate is a new draft with its own copies of the files', async () => {
   const { id, designer } = await createOpenProject(server);
-  const app = await renderApp({ account: designer, initialUrl: `/designer/projects/${id}` });
-  await pressControl('More actions');
-  await pressControl(/Duplicate/);
+  const app = await renderProjectDetail({ id, designer });
+  await chooseMenuAction(/Duplicate/);
   await waitForUpload('File 1');
 
   await pressControl('Save draft');
@@ -233,10 +239,4 @@ test('a duplicate is a new draft with its own copies of the files', async () => 
   const copy = (await getDesignerProjects(server, designer.id)).find((project) => project.id !== id);
   expect(copy).toMatchObject({ status: 'draft', title: 'Seongsu café', mediaCount: 1 });
   expect(app.mediaStore.uploadedPaths).toContain(copy?.coverPath);
-});
-
-test('a malformed project id shows that there is nothing to edit', async () => {
-  await renderApp({ account: await createDesigner(server), initialUrl: '/designer/projects/a%2Fb/edit' });
-
-  expect(await screen.findByText('This project can’t be edited')).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
+import { buildPickedFile } from '@/dev/fakes/fake-file-picker';
 import type { ProjectContent } from '@/domain/project';
 import {
   fillRequiredProposalFields,
@@ -128,6 +130,15 @@ test('every field reaches the proposal', async () => {
       imagePaths: [...app.mediaStore.uploadedPaths].slice(0, 1),
     },
   ]);
+});
+
+test('the 11th image is refused with the limit', async () => {
+  const { app } = await openEditor();
+  app.filePicker.images = range(1, 12).map((number) => buildPickedFile(`tile-${number}.jpg`));
+
+  await pressControl('Add images');
+
+  expect(await screen.findByText('tile-11.jpg wasn’t added: the limit is 10 files.')).toBeOnTheScreen();
 });
 
 test('the editor shows the total as the designer will see it', async () => {

@@ -37,6 +37,18 @@ test('it shows the cost, the balance and how many proposals are left', async () 
   expect(await screen.findByLabelText('Proposals left: 2 of 3')).toBeOnTheScreen();
 });
 
+test('it shows the designer’s brief', async () => {
+  const project = await createOpenProject(server, {
+    preferredBrands: ['Onggi'],
+    notes: 'Warm, matt finishes',
+  });
+
+  await openProject(await createRep(server), project.id);
+
+  expect(screen.getByText('Onggi')).toBeOnTheScreen();
+  expect(screen.getByText('Warm, matt finishes')).toBeOnTheScreen();
+});
+
 test('it shows nothing that identifies the designer', async () => {
   const designer = await createDesigner(server, { phone: '+821020000000' });
   const project = await createOpenProject(server, { designer });

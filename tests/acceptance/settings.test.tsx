@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { waitForPushRegistration } from '@/tests/support/app/push-registration';
 import { renderApp } from '@/tests/support/app/render-app';
 import { fillField, pressControl, pressText } from '@/tests/support/app/user-actions';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
@@ -12,8 +13,8 @@ const server = getEmulatorServer();
 
 async function signInAndOut() {
   const designer = await createDesigner(server);
-  await renderApp({ account: designer, initialUrl: '/designer/settings' });
-  await waitFor(async () => expect((await getUser(server, designer.id))?.pushToken).not.toBeNull());
+  const app = await renderApp({ account: designer, initialUrl: '/designer/settings' });
+  await waitForPushRegistration(server, designer.id, app);
   await pressText('Sign out');
   await screen.findByRole('button', { name: 'Sign in' });
   return designer;
@@ -65,6 +66,15 @@ test('choosing Korean translates the app and the pushes', async () => {
 
   expect(await screen.findByText('푸시 알림')).toBeOnTheScreen();
   await waitFor(async () => expect((await getUser(server, designer.id))?.language).toBe('ko'));
+});
+
+test('a rep opts in to the daily digest', async () => {
+  const rep = await createRep(server);
+  await renderApp({ account: rep, initialUrl: '/rep/settings' });
+
+  await pressControl(/^Daily digest/, 'switch');
+
+  await waitFor(async () => expect((await getUser(server, rep.id))?.isDigestEnabled).toBe(true));
 });
 
 test('the theme survives a restart', async () => {

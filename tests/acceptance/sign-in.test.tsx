@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getReceivedMails } from '@/dev/emulators/emulator-api';
+import { getAuthMailTypes, getReceivedMails } from '@/dev/emulators/emulator-api';
+import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import { renderApp } from '@/tests/support/app/render-app';
 import { fillField, pressControl, pressText } from '@/tests/support/app/user-actions';
 import { createAccount, createDesigner, createId } from '@/tests/support/server/accounts';
@@ -94,6 +95,50 @@ describe('a new user', () => {
     expect(await screen.findByText('How will you use Gyeol?')).toBeOnTheScreen();
   });
 
+  test('is sent a mail that verifies their address', async () => {
+    const email = `${createId('new')}@example.com`;
+    await renderApp({ initialUrl: '/create-account' });
+
+    await submitCredentials(email, 'long enough', 'Create account');
+
+    await waitFor(async () => expect(await getAuthMailTypes(email)).toEqual(['VERIFY_EMAIL']));
+  });
+
+  test('reaches Role Select by a mailed link', async () => {
+    const app = await renderApp();
+    const initialUrl = await requestLinkRoute(`${createId('new')}@example.com`);
+
+    await app.restartApp({ initialUrl });
+
+    expect(await screen.findByText('How will you use Gyeol?')).toBeOnTheScreen();
+  });
+
+  test('becomes a designer through Profile Setup, with a phone number', async () => {
+    const account = await createAccount(server);
+    await renderApp({ account });
+    await pressText('Designer');
+
+    await fillField('Name', '김서연');
+    await fillField('Company', '스튜디오 온유');
+    await fillField('Phone (optional)', '010-2000-0000');
+    await pressControl('Busan', 'radio');
+    await pressControl(/I agree/, 'checkbox');
+    await pressControl('Start using Gyeol');
+
+    await screen.findByText('No projects yet — create your first');
+    expect(await getUser(server, account.id)).toMatchObject({
+      role: 'designer',
+      phone: '+821020000000',
+      regions: ['busan'],
+    });
+  });
+
+  test('is told, as a rep, that designers will see their contact details', async () => {
+    await renderApp({ account: await createAccount(server), initialUrl: '/profile-setup?role=rep' });
+
+    expect(await screen.findByText(/see your name, company, e-mail and phone/)).toBeOnTheScreen();
+  });
+
   test('becomes a rep through Profile Setup, without a phone number', async () => {
     const account = await createAccount(server);
     await renderApp({ account });
@@ -145,6 +190,19 @@ describe('with a link', () => {
     await renderApp({ initialUrl });
 
     expect(await screen.findByText(/incorrect or was already used/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send a new link' })).toBeOnTheScreen();
+  });
+
+  test('an expired link is refused, with the offer of a new one', async () => {
+    const { email } = await createVerifiedDesigner();
+    const app = await renderApp();
+    const initialUrl = await requestLinkRoute(email);
+    const storedCodes = await server.firestore.collection('signInCodes').where('email', '==', email).get();
+    await Promise.all(storedCodes.docs.map(({ ref }) => ref.update({ expiresAt: new Date(0) })));
+
+    await app.restartApp({ initialUrl });
+
+    expect(await screen.findByText(/expired after 15 minutes/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send a new link' })).toBeOnTheScreen();
   });
 
@@ -202,6 +260,16 @@ describe('a restored login', () => {
 
     await screen.findByRole('button', { name: 'Sign in' });
     await waitFor(() => expect(app.getFirebase().auth.currentUser).toBeNull());
+  });
+
+  test('ends when the account is deleted on another phone', async () => {
+    const designer = await createDesigner(server);
+    await renderApp({ account: designer });
+    await screen.findByText('No projects yet — create your first');
+
+    await designer.call(deleteAccount, {});
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
   test("cannot open the other role's screens", async () => {

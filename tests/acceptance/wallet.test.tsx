@@ -4,7 +4,8 @@ import * as Clipboard from 'expo-clipboard';
 import { requestRecharge } from '@/functions/src/wallet/recharge-requests';
 import { renderApp } from '@/tests/support/app/render-app';
 import { pressControl, pressText, scrollList, waitUntilTextIsGone } from '@/tests/support/app/user-actions';
-import { createId, createRep } from '@/tests/support/server/accounts';
+import { createId, createRep, type TestAccount } from '@/tests/support/server/accounts';
+import { createProposalWithStatus, createRecharge } from '@/tests/support/server/arrangements';
 import { createBulkDataServer, createSpendEntries } from '@/tests/support/server/bulk-data';
 import { createProposal, saveSettings } from '@/tests/support/server/marketplace';
 import { getLedgerEntries, getLedgerEntry } from '@/tests/support/server/queries';
@@ -58,11 +59,7 @@ test('a request that is repeated after a lost response creates one entry', async
 
 describe('a pending recharge of 100 points', () => {
   async function openWallet() {
-    const rep = await createRep(server, { balance: 0 });
-    const { entryId } = await rep.call(requestRecharge, {
-      requestId: createId('request'),
-      packageId: 'starter',
-    });
+    const { rep, entryId } = await createRecharge(server);
     await renderApp({ account: rep, initialUrl: '/rep/wallet' });
     await screen.findByText('Pending');
     return server.firestore.doc(`ledger/${entryId}`);
@@ -134,16 +131,41 @@ describe('a wallet with one spend', () => {
   });
 });
 
-test('a ledger of 5,000 entries is read one page at a time, and only visible rows are mounted', async () => {
+test('the Refunds filter lists the refund of a withdrawn proposal', async () => {
+  const { rep } = await createProposalWithStatus(server, 'withdrawn');
+  await renderApp({ account: rep, initialUrl: '/rep/wallet' });
+
+  await pressControl('Refunds', 'radio');
+
+  expect(await screen.findByRole('button', { name: /Proposal withdrawn.*\+10/ })).toBeOnTheScreen();
+});
+
+describe('a ledger of 5,000 entries', () => {
   const bulkServer = createBulkDataServer();
-  const rep = await createRep(bulkServer, { balance: 0 });
-  await createSpendEntries(bulkServer, rep.id, 5000);
-  const app = await renderApp({ account: rep, projectId: bulkServer.projectId, initialUrl: '/rep/wallet' });
-  await screen.findByText('Project 0');
-  expect(app.countDocumentReads('ledger')).toBe(30);
+  let rep: TestAccount;
+  beforeAll(async () => {
+    rep = await createRep(bulkServer, { balance: 0 });
+    await createSpendEntries(bulkServer, rep.id, 5000);
+  });
 
-  await scrollList('ledger-list', 2500);
+  async function openWallet() {
+    const app = await renderApp({ account: rep, projectId: bulkServer.projectId, initialUrl: '/rep/wallet' });
+    await screen.findByText('Project 0');
+    return app;
+  }
 
-  expect(await screen.findByText('Project 30')).toBeOnTheScreen();
-  expect(screen.queryByText('Project 0')).toBeNull();
-}, 120_000);
+  test('opens with one page of 30 entries', async () => {
+    const app = await openWallet();
+
+    expect(app.countDocumentReads('ledger')).toBe(30);
+  });
+
+  test('mounts the rows of the next page in place of the first ones when scrolled', async () => {
+    await openWallet();
+
+    await scrollList('ledger-list', 2500);
+
+    expect(await screen.findByText('Project 30')).toBeOnTheScreen();
+    expect(screen.queryByText('Project 0')).toBeNull();
+  });
+});
