@@ -2,6 +2,9 @@ import { useEffect, useRef, useState, type CSSProperties, type ReactElement } fr
 
 import type { DatePickerProps } from '@/services/bindings';
 
+/** With `shouldThrow`, opening the picker reaches the app's error boundary. */
+export const datePicker = { shouldThrow: false };
+
 /** The browser's own dialog and date input, in place of the phone's date picker. */
 export function BrowserDatePicker({
   value,
@@ -13,6 +16,7 @@ export function BrowserDatePicker({
   const [date, setDate] = useState(value);
 
   useEffect(() => dialogRef.current?.showModal(), []);
+  if (datePicker.shouldThrow) throw new Error('datePicker.shouldThrow is set.');
 
   return (
     <dialog ref={dialogRef} onCancel={onDismiss} style={styles.dialog}>

@@ -3,16 +3,19 @@ import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/au
 
 import type { AppBindings, DeviceBindings } from '@/services/bindings';
 
-import { BrowserDatePicker } from '../browser/BrowserDatePicker';
+import { BrowserDatePicker, datePicker } from '../browser/BrowserDatePicker';
 import { documentService, photoLibrary } from '../browser/downloads';
 import { filePicker } from '../browser/file-picker';
 import { fileStorage } from '../browser/file-storage';
+import { applyFontScale } from '../browser/font-scale';
 import { imageProcessor } from '../browser/image-processor';
 import { networkMonitor } from '../browser/network-monitor';
 import { createDevServices, type DevServices } from './create-dev-services';
 
 interface DevControls extends Pick<DevServices, 'mediaStore' | 'pushService'> {
   filePicker: typeof filePicker;
+  datePicker: typeof datePicker;
+  applyFontScale: typeof applyFontScale;
   router: typeof router;
   signIn(email: string, password: string): Promise<void>;
 }
@@ -41,6 +44,8 @@ export async function createBrowserBindings(): Promise<AppBindings> {
     mediaStore: services.mediaStore,
     pushService: services.pushService,
     filePicker,
+    datePicker,
+    applyFontScale,
     router,
     async signIn(email, password) {
       await signInWithEmailAndPassword(services.firebase.auth, email, password);

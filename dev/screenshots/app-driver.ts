@@ -96,6 +96,17 @@ export class AppDriver {
     });
   }
 
+  async failDatePicker(): Promise<void> {
+    await this.page.evaluate(() => {
+      window.gyeol.datePicker.shouldThrow = true;
+    });
+  }
+
+  async applyFontScale(fontScale: number): Promise<void> {
+    await this.page.waitForFunction(() => 'gyeol' in window);
+    await this.page.evaluate((scale) => window.gyeol.applyFontScale(scale), fontScale);
+  }
+
   /** Waits until no skeleton is shown and the screen is still. */
   async waitUntilLoaded(): Promise<void> {
     const skeletons = this.page.locator('[role=progressbar][aria-busy=true]').filter({ visible: true });

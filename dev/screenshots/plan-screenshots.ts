@@ -12,11 +12,14 @@ const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const BATCH_SIZE = 4;
 
 interface Variant {
+  /** Replaces the scenario's state in the screenshot's name. */
+  state?: string;
   theme: 'light' | 'dark';
   language: Preferences['language'];
   viewport: { width: number; height: number };
   safeAreaInsets: { top: number; bottom: number };
   hasLongText: boolean;
+  fontScale: number;
 }
 
 export interface Screenshot extends Variant {
@@ -31,29 +34,30 @@ const DEFAULT_VARIANT: Variant = {
   viewport: { width: 390, height: 844 },
   safeAreaInsets: { top: 47, bottom: 34 },
   hasLongText: false,
+  fontScale: 1,
+};
+
+const SMALL_PHONE_VARIANT: Variant = {
+  ...DEFAULT_VARIANT,
+  viewport: { width: 360, height: 640 },
+  safeAreaInsets: { top: 24, bottom: 16 },
 };
 
 const CONTENT_VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
   { ...DEFAULT_VARIANT, theme: 'dark', language: 'ko' },
-  {
-    ...DEFAULT_VARIANT,
-    viewport: { width: 360, height: 640 },
-    safeAreaInsets: { top: 24, bottom: 16 },
-    hasLongText: true,
-  },
+  { ...SMALL_PHONE_VARIANT, state: 'long-text', hasLongText: true },
+  // English labels are wider than Korean ones, and the seed's own text is Korean in both languages.
+  { ...SMALL_PHONE_VARIANT, state: 'large-text', fontScale: 1.3 },
 ];
 
 function listScreenshots(scenario: Scenario): Screenshot[] {
   const variants = scenario.state === 'content' ? CONTENT_VARIANTS : [DEFAULT_VARIANT];
-  return variants.map((variant) => {
-    const state = variant.hasLongText ? 'long-text' : scenario.state;
-    return {
-      ...variant,
-      scenario,
-      name: [scenario.screen, state, variant.theme, variant.language].join('.'),
-    };
-  });
+  return variants.map((variant) => ({
+    ...variant,
+    scenario,
+    name: [scenario.screen, variant.state ?? scenario.state, variant.theme, variant.language].join('.'),
+  }));
 }
 
 /** A filter selects the scenario file of that name, or else each screenshot whose name contains it. */

@@ -6,7 +6,7 @@ export interface Scenario {
   screen: string;
   /**
    * Any name. These four also arrange the state:
-   * - `content` is repeated in dark Korean, and as `long-text` at 360×640.
+   * - `content` is repeated in dark Korean, and as `long-text` and `large-text` at 360×640.
    * - `loading` gets no answer from Firestore, and `error` gets a refused connection. Neither has saved data.
    * - `offline` loses the network after the screen has loaded and `steps` have run.
    */
@@ -21,6 +21,8 @@ export interface Scenario {
   changeData?: (firestore: Firestore) => Promise<unknown>;
   /** Set it when `steps` write data that other screens show. */
   writesData?: boolean;
+  /** Part of the message of an error that `steps` cause on purpose. Any other error fails the screenshot. */
+  expectedError?: string;
 }
 
 export const NO_PROFILE_ACCOUNT = 'no-profile';

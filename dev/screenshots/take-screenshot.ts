@@ -55,9 +55,18 @@ async function arrangeDevice(
   await page.setViewportSize(screenshot.viewport);
   await page.emulateMedia({ colorScheme: screenshot.theme });
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: screenshot.safeAreaInsets });
+  // The error boundary follows the phone's language.
+  await devTools.send('Emulation.setUserAgentOverride', {
+    userAgent: await page.evaluate(() => navigator.userAgent),
+    acceptLanguage: screenshot.language,
+  });
 }
 
-async function arrangeState(app: AppDriver, { scenario }: Screenshot, firestore: Firestore): Promise<void> {
+async function arrangeState(
+  app: AppDriver,
+  { scenario, fontScale }: Screenshot,
+  firestore: Firestore,
+): Promise<void> {
   const { page } = app;
   const firestoreUrls = `${getLoopbackUrl('firestore')}/**`;
   if (scenario.state === 'loading') await page.route(firestoreUrls, () => undefined);
@@ -66,6 +75,7 @@ async function arrangeState(app: AppDriver, { scenario }: Screenshot, firestore:
   await page.goto(scenario.path);
   // A browser draws a focus ring that a phone does not.
   await page.addStyleTag({ content: '* { outline: none !important; }' });
+  if (fontScale !== 1) await app.applyFontScale(fontScale);
   const waitForScreen = (): Promise<void> =>
     scenario.state === 'loading' ? app.waitUntilStill() : app.waitUntilLoaded();
   await waitForScreen();
@@ -112,5 +122,7 @@ export async function takeScreenshot(
   page.removeAllListeners('pageerror').removeAllListeners('console');
   await closeApp(page);
   await devTools.detach();
-  if (errors.length > 0) throw new Error(errors.map(String).join('\n'));
+  const { expectedError } = screenshot.scenario;
+  const messages = errors.map(String).filter((message) => !expectedError || !message.includes(expectedError));
+  if (messages.length > 0) throw new Error(messages.join('\n'));
 }

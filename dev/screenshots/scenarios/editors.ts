@@ -67,6 +67,14 @@ async function leaveUnsyncedDraft(app: AppDriver): Promise<void> {
   await app.press(app.t('projectEditor.saveDraft'));
 }
 
+async function causeCrash(app: AppDriver): Promise<void> {
+  await app.failDatePicker();
+  await app.page.getByRole('button', { name: app.t('projectEditor.schedule.start') }).click();
+  await app.findElement(app.t('auth.crash.title'));
+}
+
+const crash = { ...newProject, screen: 'crash', expectedError: 'datePicker.shouldThrow' };
+
 export const scenarios: Scenario[] = [
   ...withGenericStates(editProject),
   { ...editProject, screen: 'project-editor-materials', state: 'content', steps: (app) => app.scrollBy(700) },
@@ -124,6 +132,16 @@ export const scenarios: Scenario[] = [
       await app.press(app.t('media.attachments.add'));
       await app.press(app.t('media.attachments.source.photo'));
       await app.scrollBy(380);
+    },
+  },
+
+  { ...crash, state: 'content', steps: causeCrash },
+  {
+    ...crash,
+    state: 'retried',
+    steps: async (app) => {
+      await causeCrash(app);
+      await app.press(app.t('common.retry'));
     },
   },
 
