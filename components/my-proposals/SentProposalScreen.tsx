@@ -58,7 +58,9 @@ export function SentProposalScreen({ proposalId }: { proposalId: string }): Reac
     <DetailFrame
       title={proposal.productName}
       banner={<ConnectionBanner loadable={loadable} />}
-      footer={proposal.status === 'sent' && <WithdrawBar proposal={proposal} />}
+      footer={
+        proposal.status === 'sent' && proposal.refundedAt === null && <WithdrawBar proposal={proposal} />
+      }
     >
       {(scrollProps) => (
         <ScrollView {...scrollProps}>
@@ -74,11 +76,20 @@ function SentProposalDetails({ proposal }: { proposal: Proposal }): ReactNode {
   const { data: project } = useRepProject(isProposalProjectOpen(proposal) ? proposal.projectId : null);
   const badge = getProposalBadge(proposal);
   const { quotedRequirement } = proposal;
+  const isRefundedByCancellation = proposal.refundedAt !== null && proposal.status !== 'withdrawn';
 
   return (
     <DetailHeader hero={<ProposalCarousel proposal={proposal} />}>
       <ProposalHeading proposal={proposal} />
-      <Notice {...BADGE_APPEARANCES[badge]} message={t(`myProposals.explanation.${badge}`)} />
+      {isRefundedByCancellation ? (
+        <Notice
+          tone="points"
+          icon="return-down-back-outline"
+          message={t('myProposals.explanation.refunded', { count: proposal.pointsSpent })}
+        />
+      ) : (
+        <Notice {...BADGE_APPEARANCES[badge]} message={t(`myProposals.explanation.${badge}`)} />
+      )}
       <Card>
         <ProposalProjectHeading proposal={proposal} showsOpenStatus />
       </Card>
@@ -97,8 +108,7 @@ function WithdrawBar({ proposal }: { proposal: Proposal }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const withdraw = useWithdrawProposal();
-  const refundHint =
-    proposal.refundedAt === null ? t('myProposals.withdraw.hint', { count: proposal.pointsSpent }) : null;
+  const refundHint = t('myProposals.withdraw.hint', { count: proposal.pointsSpent });
 
   return (
     <ActionBar hint={isOffline ? t('common.offline.actionDisabled') : refundHint}>

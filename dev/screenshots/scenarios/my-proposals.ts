@@ -43,6 +43,14 @@ export const scenarios: Scenario[] = [
     path: `/rep/proposals/${SEED_PROPOSAL_IDS.accepted}`,
     steps: (app) => app.scrollBy(2000),
   },
+  {
+    ...detail,
+    state: 'refunded',
+    prepare: (firestore) =>
+      firestore
+        .doc(`proposals/${SEED_PROPOSAL_IDS.sent}`)
+        .update({ projectStatus: 'cancelled', refundedAt: new Date() }),
+  },
   { ...detail, state: 'withdraw-dialog', steps: (app) => app.press(app.t('myProposals.withdraw.action')) },
 
   { ...viewer, state: 'content', steps: (app) => openFirstImage(app, 0) },
