@@ -9,6 +9,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
+import { useBannerLayoutHandler } from './offline-banner-heights';
+
 interface OfflineBannerProps {
   /** When the displayed data was last received from the server, in epoch milliseconds. */
   savedAt?: number | null;
@@ -18,11 +20,12 @@ export function OfflineBanner({ savedAt }: OfflineBannerProps): ReactNode {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const { formatDateTime } = useFormatters();
+  const handleLayout = useBannerLayoutHandler();
   const title = t('common.offline.title');
   useAnnouncement(title);
 
   return (
-    <View style={[styles.banner, { backgroundColor: tints.warning }]}>
+    <View onLayout={handleLayout} style={[styles.banner, { backgroundColor: tints.warning }]}>
       <Icon name="cloud-offline-outline" size={16} tone="warning" />
       <Typography variant="captionStrong" tone="warning">
         {title}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,9 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { ToastOptions } from '@/contexts/ToastContext';
 import { radius, shadows, sizes, spacing } from '@/theme/tokens';
 
+import { useOfflineBannerHeight } from './offline-banner-heights';
+
+/** At the default text size. The header grows with larger text. */
 const HEADER_CLEARANCE = 68;
 
 const TONE_APPEARANCES = {
@@ -20,7 +23,7 @@ const TONE_APPEARANCES = {
   info: { icon: 'information-circle', tone: 'info' },
 } as const;
 
-/** Screens show it through `useToast`. It sits under the header, clear of the keyboard and pinned actions. */
+/** Screens show it through `useToast`. It sits under the header and the Offline banner, clear of the keyboard. */
 export function Toast({
   message,
   tone = 'success',
@@ -30,6 +33,8 @@ export function Toast({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const bannerHeight = useOfflineBannerHeight();
   const appearance = TONE_APPEARANCES[tone];
 
   return (
@@ -39,7 +44,7 @@ export function Toast({
       style={[
         styles.toast,
         {
-          top: insets.top + HEADER_CLEARANCE,
+          top: insets.top + HEADER_CLEARANCE * Math.max(1, fontScale) + bannerHeight,
           backgroundColor: colors.surfaceRaised,
           borderColor: colors.border,
         },
