@@ -23,13 +23,14 @@ const PROCESS_STEPS = [
   { name: 'credit', icon: 'leaf-outline' },
 ] as const;
 
-export function PackageStep({
-  settings,
-  onRequested,
-}: {
+interface PackageStepProps {
   settings: MarketplaceSettings;
+  /** Shown above the packages. */
+  notice: ReactNode;
   onRequested: () => void;
-}): ReactNode {
+}
+
+export function PackageStep({ settings, notice, onRequested }: PackageStepProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const requestRecharge = useRequestRecharge(onRequested);
@@ -40,6 +41,7 @@ export function PackageStep({
   if (selectedPackage === undefined || bankAccount === null)
     return (
       <RechargeFrame>
+        {notice}
         <EmptyState
           icon="wallet-outline"
           title={t('wallet.packages.emptyTitle')}
@@ -64,6 +66,7 @@ export function PackageStep({
         </ActionBar>
       }
     >
+      {notice}
       <SectionHeader title={t('wallet.packages.title')} />
       <View role="radiogroup" style={styles.packages}>
         {rechargePackages.map((rechargePackage) => (

@@ -1,3 +1,4 @@
+import { difference, union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { RowSkeleton } from '@/components/ui/ContentSkeletons';
@@ -8,6 +9,7 @@ import { usePendingRecharges } from '@/hooks/usePendingRecharges';
 
 import { PackageStep } from './PackageStep';
 import { RechargeFrame } from './RechargeFrame';
+import { RechargeOutcomes } from './RechargeOutcomes';
 import { TransferStep } from './TransferStep';
 
 /** Shows the transfer details while a recharge is pending, and otherwise the packages. */
@@ -18,6 +20,18 @@ export function RechargeScreen(): ReactNode {
   const pendingEntries = pendingRecharges.data ?? [];
   const [isRequestingAnother, setIsRequestingAnother] = useState(false);
 
+  // A recharge that ends while its details are shown leaves a notice, until the next request.
+  const pendingIds = pendingEntries.map(({ id }) => id);
+  const [shownIds, setShownIds] = useState<string[]>([]);
+  if (difference(pendingIds, shownIds).length > 0) setShownIds(union(shownIds, pendingIds));
+  const endedIds = difference(shownIds, pendingIds);
+  const notice = endedIds.length > 0 && <RechargeOutcomes entryIds={endedIds} />;
+
+  function handleRequested(): void {
+    setIsRequestingAnother(false);
+    setShownIds([]);
+  }
+
   if (settings.status !== 'ready')
     return (
       <RechargeFrame>
@@ -25,11 +39,12 @@ export function RechargeScreen(): ReactNode {
       </RechargeFrame>
     );
   if (pendingEntries.length === 0 || isRequestingAnother)
-    return <PackageStep settings={settings.data} onRequested={() => setIsRequestingAnother(false)} />;
+    return <PackageStep settings={settings.data} notice={notice} onRequested={handleRequested} />;
   return (
     <TransferStep
       pendingEntries={pendingEntries}
       bankAccount={settings.data.bankAccount}
+      notice={notice}
       onRequestAnother={() => setIsRequestingAnother(true)}
     />
   );

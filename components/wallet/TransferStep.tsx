@@ -17,12 +17,15 @@ import { TransferCard } from './TransferCard';
 interface TransferStepProps {
   pendingEntries: readonly LedgerEntry[];
   bankAccount: BankAccount | null;
+  /** Shown above the instructions. */
+  notice: ReactNode;
   onRequestAnother: () => void;
 }
 
 export function TransferStep({
   pendingEntries,
   bankAccount,
+  notice,
   onRequestAnother,
 }: TransferStepProps): ReactNode {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ export function TransferStep({
         </ActionBar>
       }
     >
+      {notice}
       <Notice
         tone="primary"
         icon="card-outline"

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { formatNumber } from '@/domain/money';
+import { getRechargeState, type LedgerEntry } from '@/domain/wallet';
+import { useLedger } from '@/hooks/useLedger';
+
+/** Says which of `entryIds` the operator has confirmed or rejected, in the words of its notification. */
+export function RechargeOutcomes({ entryIds }: { entryIds: readonly string[] }): ReactNode {
+  const { data: entries = [] } = useLedger('recharge');
+  return entries
+    .filter(({ id }) => entryIds.includes(id))
+    .map((entry) => <OutcomeNotice key={entry.id} entry={entry} />);
+}
+
+function OutcomeNotice({ entry }: { entry: LedgerEntry }): ReactNode {
+  const { t } = useTranslation();
+  const state = getRechargeState(entry);
+  if (state === 'pending' || state === 'cancelled') return null;
+
+  const textKey = `notificationText.recharge_${state}` as const;
+  return (
+    <Notice
+      tone={state === 'rejected' ? 'danger' : 'primary'}
+      icon={state === 'rejected' ? 'close-circle-outline' : 'checkmark-circle-outline'}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.body`, { count: entry.amount, countText: formatNumber(entry.amount) })}
+    />
+  );
+}

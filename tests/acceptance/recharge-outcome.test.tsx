@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { requestRecharge } from '@/functions/src/wallet/recharge-requests';
+import { renderApp } from '@/tests/support/app/render-app';
+import { pressControl, waitUntilTextIsGone } from '@/tests/support/app/user-actions';
+import { createId, createRep } from '@/tests/support/server/accounts';
+import { saveSettings } from '@/tests/support/server/marketplace';
+import { getEmulatorServer } from '@/tests/support/server/test-server';
+
+const server = getEmulatorServer();
+
+/** Returns the ledger document of a pending recharge of 100 points. */
+async function openTransferDetails() {
+  await saveSettings(server);
+  const rep = await createRep(server, { balance: 0 });
+  const { entryId } = await rep.call(requestRecharge, {
+    requestId: createId('request'),
+    packageId: 'starter',
+  });
+  await renderApp({ account: rep, initialUrl: '/rep/recharge' });
+  await screen.findByText('Transfer code');
+  return server.firestore.doc(`ledger/${entryId}`);
+}
+
+test('the transfer screen says so when the operator rejects the recharge', async () => {
+  const entry = await openTransferDetails();
+
+  await entry.update({ status: 'rejected' });
+
+  expect(await screen.findByText(/couldn’t confirm your recharge of 100 points/)).toBeOnTheScreen();
+});
+
+test('the transfer screen says so when the recharge is credited', async () => {
+  const entry = await openTransferDetails();
+
+  await entry.update({ status: 'confirmed' });
+
+  expect(await screen.findByText('100 points were added to your wallet.')).toBeOnTheScreen();
+});
+
+test('a new request removes the notice of the rejected recharge', async () => {
+  const entry = await openTransferDetails();
+  await entry.update({ status: 'rejected' });
+  await screen.findByText('Recharge not confirmed');
+
+  await pressControl('Request recharge · ₩55,000');
+
+  await screen.findByText('Transfer code');
+  await waitUntilTextIsGone('Recharge not confirmed');
+});
