@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle }
 import type { AssessedProposal } from '@/domain/quote-comparison';
 import { spacing } from '@/theme/tokens';
 
-/** At this width, part of a third column shows on a phone 360 wide, which tells that the table scrolls. */
+/** At the default text size, part of a third column then shows on a phone 360 wide, which tells that the table scrolls. */
 const MIN_COLUMN_WIDTH = 142;
 
 interface CompareColumnsProps {
@@ -15,9 +15,9 @@ interface CompareColumnsProps {
 
 /** One line of the table: a cell for each proposal, all of one width. */
 export function CompareColumns({ columns, renderCell, style }: CompareColumnsProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const availableWidth = width - 2 * spacing.lg - (columns.length - 1) * spacing.md;
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, availableWidth / columns.length);
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, availableWidth / columns.length);
 
   return (
     <View style={[styles.line, style]}>

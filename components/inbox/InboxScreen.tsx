@@ -34,9 +34,7 @@ export function InboxScreen(): ReactNode {
           right={
             hasUnreadEntries && (
               <Button
-                variant="tinted"
-                size="compact"
-                icon="checkmark-done"
+                variant="text"
                 label={t('inbox.markAllRead')}
                 isLoading={markAllRead.isPending}
                 isDisabled={isOffline}

@@ -32,7 +32,9 @@ export function ActionBar({ hint, error, messageAction, children }: ActionBarPro
         </View>
       ) : null}
       <View style={styles.buttons}>
-        {buttons.slice(0, -1)}
+        {Children.map(buttons.slice(0, -1), (button) => (
+          <View style={styles.secondaryAction}>{button}</View>
+        ))}
         <View style={styles.mainAction}>{buttons.at(-1)}</View>
       </View>
     </View>
@@ -43,5 +45,7 @@ const styles = StyleSheet.create({
   bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1 },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  mainAction: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // It fills its line only when large text wraps the main action onto the next.
+  secondaryAction: { flexGrow: 1 },
+  mainAction: { flexGrow: 1000, flexShrink: 1, flexBasis: 140 },
 });

@@ -9,6 +9,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 const TAB_BAR_HEIGHT = 62;
+/** The largest scale at which "Proposals" fits a fifth of a screen 360 wide. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** An icon that has both a filled and an outline form. */
 type TabIconName = { [TName in IconName]: `${TName}-outline` extends IconName ? TName : never }[IconName];
@@ -55,7 +57,7 @@ export function RoleTabs({ tabs }: { tabs: readonly RoleTab[] }): ReactNode {
                 variant="captionStrong"
                 tone={focused ? 'primary' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.label}
               >
                 {label}

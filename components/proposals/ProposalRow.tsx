@@ -107,12 +107,14 @@ function ProposalRowContent({
           <Typography variant="bodyStrong" numberOfLines={2}>
             {proposal.productName}
           </Typography>
-          <Typography variant="caption" tone="muted">
+          <View style={styles.priceLine}>
             <Typography variant="heading" isTabular>
               {formatKrw(proposal.unitPrice)}
             </Typography>
-            {` ${formatPerUnit(proposal.unit)}, ${formatVatBasis(proposal.isVatIncluded)}`}
-          </Typography>
+            <Typography variant="caption" tone="muted">
+              {`${formatPerUnit(proposal.unit)}, ${formatVatBasis(proposal.isVatIncluded)}`}
+            </Typography>
+          </View>
           <View style={styles.costLine}>
             <ComparableCost assessed={assessed} />
             <MetaItem icon="cube-outline" label={formatDate(proposal.deliveryDate)} />
@@ -150,6 +152,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xxxl,
   },
   brand: { flexShrink: 1 },
+  priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   costLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

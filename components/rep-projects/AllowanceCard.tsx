@@ -53,6 +53,6 @@ export function AllowanceCard({ projectId }: { projectId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.xs, padding: spacing.md, borderRadius: radius.lg },
+  card: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radius.lg },
   figure: { flex: 1 },
 });

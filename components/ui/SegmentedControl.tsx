@@ -40,7 +40,13 @@ export function SegmentedControl<TValue extends string>({
                 isSelected && { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
               ]}
             >
-              <Typography variant="label" tone={isSelected ? 'default' : 'muted'} align="center">
+              <Typography
+                variant="label"
+                tone={isSelected ? 'default' : 'muted'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {option.label}
               </Typography>
             </View>

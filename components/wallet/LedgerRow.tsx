@@ -77,10 +77,10 @@ function EntryContent({ entry }: { entry: LedgerEntry }): ReactNode {
     <>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Typography variant="bodyStrong" numberOfLines={1}>
+        <Typography variant="bodyStrong" numberOfLines={2}>
           {title}
         </Typography>
-        <Typography variant="caption" tone="muted" numberOfLines={1}>
+        <Typography variant="caption" tone="muted" numberOfLines={2}>
           {[formatDate(entry.settledAt ?? entry.createdAt), detail].filter(Boolean).join(' · ')}
         </Typography>
       </View>
