@@ -8,14 +8,12 @@ import { AttachmentImage } from './AttachmentImage';
 
 interface DraftCoverProps {
   draftId: string;
-  /** Shown when the draft has no image. The default is an icon. */
-  fallback?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The first image of a draft on this phone. */
-export function DraftCover({ draftId, fallback, style }: DraftCoverProps): ReactNode {
+export function DraftCover({ draftId, style }: DraftCoverProps): ReactNode {
   const cover = useDraftAttachments(draftId).find(({ item }) => item.mime === 'image/jpeg');
-  if (cover === undefined) return <StoredImage path={null} fallback={fallback} style={style} />;
+  if (cover === undefined) return <StoredImage path={null} style={style} />;
   return <AttachmentImage attachment={cover} style={style} />;
 }

@@ -7,7 +7,6 @@ import { Field } from '@/components/form/Field';
 import { useField, type ControlledFieldProps } from '@/components/form/useField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { InputBox } from '@/components/ui/InputBox';
 import { normalizeTags } from '@/domain/text';
@@ -18,7 +17,6 @@ interface TagFieldProps<TValues extends FieldValues, TOutput> extends Controlled
   string[]
 > {
   placeholder?: string;
-  icon?: IconName;
 }
 
 /** A comma, unless it may be the thousands separator of a number such as 1,200. */
@@ -37,7 +35,6 @@ function getEntryValue({ tags, text }: TagEntry): string[] {
 /** Free tags. The form value always includes the text being typed, so a submit or an autosave keeps it. */
 export function TagField<TValues extends FieldValues, TOutput>({
   placeholder,
-  icon,
   ...props
 }: TagFieldProps<TValues, TOutput>): ReactNode {
   const { t } = useTranslation();
@@ -67,7 +64,6 @@ export function TagField<TValues extends FieldValues, TOutput>({
     <Field {...fieldProps}>
       <InputBox
         aria-label={props.label}
-        icon={icon}
         placeholder={placeholder}
         value={text}
         autoCorrect={false}

@@ -22,25 +22,14 @@ export interface DetailScrollProps {
 interface DetailFrameProps extends Pick<ScreenFrameProps, 'banner' | 'footer'> {
   /** Appears in a solid bar once the hero has scrolled away. */
   title?: string;
-  onBack?: () => void;
   /** Shows the "more" button. */
   onMorePress?: () => void;
-  /** Further `floating` icon buttons, before the "more" button. */
-  right?: ReactNode;
   /** Spread the argument on the ScrollView or FlashList. A state that does not scroll is a plain node. */
   children: ReactNode | ((scrollProps: DetailScrollProps) => ReactNode);
 }
 
 /** The frame of a screen that starts with a `DetailHeader`: round buttons float over the hero. */
-export function DetailFrame({
-  title,
-  onBack = navigateBack,
-  onMorePress,
-  right,
-  banner,
-  footer,
-  children,
-}: DetailFrameProps): ReactNode {
+export function DetailFrame({ title, onMorePress, banner, footer, children }: DetailFrameProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -74,7 +63,12 @@ export function DetailFrame({
               ]}
             />
           )}
-          <IconButton icon="arrow-back" variant={buttonVariant} label={t('common.back')} onPress={onBack} />
+          <IconButton
+            icon="arrow-back"
+            variant={buttonVariant}
+            label={t('common.back')}
+            onPress={navigateBack}
+          />
           <View style={styles.title}>
             {isScrolled && (
               <Typography variant="heading" numberOfLines={1}>
@@ -82,7 +76,6 @@ export function DetailFrame({
               </Typography>
             )}
           </View>
-          {right}
           {onMorePress && (
             <IconButton
               icon="ellipsis-horizontal"

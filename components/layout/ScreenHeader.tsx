@@ -14,18 +14,11 @@ interface ScreenHeaderProps {
   title: string;
   caption?: string;
   /** Tabs show the logo. Every other screen shows the back arrow. */
-  leading?: 'logo' | 'back' | 'none';
-  onBack?: () => void;
+  leading?: 'logo' | 'back';
   right?: ReactNode;
 }
 
-export function ScreenHeader({
-  title,
-  caption,
-  leading = 'back',
-  onBack = navigateBack,
-  right,
-}: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, caption, leading = 'back', right }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -44,7 +37,7 @@ export function ScreenHeader({
           iconSize={24}
           variant="plain"
           label={t('common.back')}
-          onPress={onBack}
+          onPress={navigateBack}
           style={styles.backButton}
         />
       )}

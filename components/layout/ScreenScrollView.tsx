@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 /** The padded, scrolling body of a screen that has neither a form nor a long list. */
-export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactNode {
+export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...scrollViewProps}
-      contentContainerStyle={[screenStyles.content, contentContainerStyle]}
-    />
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenStyles.content}>
+      {children}
+    </ScrollView>
   );
 }
 

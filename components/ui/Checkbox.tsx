@@ -12,10 +12,9 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({ label, isChecked, onChange, isDisabled = false }: CheckboxProps): ReactNode {
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
   const { colors } = useTheme();
 
   function toggleValue(): void {
@@ -28,7 +27,6 @@ export function Checkbox({ label, isChecked, onChange, isDisabled = false }: Che
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={toggleValue}
       style={styles.row}
     >
@@ -42,9 +40,7 @@ export function Checkbox({ label, isChecked, onChange, isDisabled = false }: Che
       >
         {isChecked && <Icon name="checkmark" size={18} tone="onPrimary" />}
       </View>
-      <Typography tone={isDisabled ? 'muted' : 'default'} style={styles.label}>
-        {label}
-      </Typography>
+      <Typography style={styles.label}>{label}</Typography>
     </Touchable>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
-export function Divider({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function Divider(): ReactNode {
   const { colors } = useTheme();
-  return <View style={[styles.line, { backgroundColor: colors.border }, style]} />;
+  return <View style={[styles.line, { backgroundColor: colors.border }]} />;
 }
 
 const styles = StyleSheet.create({

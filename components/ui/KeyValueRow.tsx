@@ -10,7 +10,6 @@ interface KeyValueRowProps {
   tone?: ForegroundTone;
   /** Emphasizes the row as the sum of the rows above it. */
   isTotal?: boolean;
-  trailing?: ReactNode;
 }
 
 export function KeyValueRow({
@@ -18,7 +17,6 @@ export function KeyValueRow({
   value,
   isTotal = false,
   tone = isTotal ? 'primary' : 'default',
-  trailing,
 }: KeyValueRowProps): ReactNode {
   return (
     <View style={styles.row}>
@@ -38,7 +36,6 @@ export function KeyValueRow({
       >
         {value}
       </Typography>
-      {trailing}
     </View>
   );
 }

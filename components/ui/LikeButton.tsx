@@ -20,7 +20,6 @@ interface LikeButtonProps {
   onChange: (isLiked: boolean) => void;
   /** `tile` is the tinted square of an action bar. */
   variant?: 'plain' | 'tile';
-  isDisabled?: boolean;
   /** Replaces "Like" or "Unlike", to name the item in a list. */
   accessibilityLabel?: string;
 }
@@ -29,7 +28,6 @@ export function LikeButton({
   isLiked,
   onChange,
   variant = 'plain',
-  isDisabled = false,
   accessibilityLabel,
 }: LikeButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -53,13 +51,8 @@ export function LikeButton({
     <Touchable
       aria-label={accessibilityLabel ?? t(isLiked ? 'common.unlike' : 'common.like')}
       aria-selected={isLiked}
-      disabled={isDisabled}
       onPress={toggleLike}
-      style={[
-        styles.button,
-        variant === 'tile' && [styles.tile, { backgroundColor: tints[tone] }],
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.button, variant === 'tile' && [styles.tile, { backgroundColor: tints[tone] }]]}
     >
       <Animated.View style={heartStyle}>
         <Icon name={isLiked ? 'heart' : 'heart-outline'} size={variant === 'tile' ? 24 : 22} tone={tone} />
@@ -76,5 +69,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   tile: { minWidth: 56, minHeight: sizes.control, borderRadius: radius.md },
-  disabled: { opacity: 0.5 },
 });

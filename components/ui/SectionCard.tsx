@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -14,7 +14,6 @@ interface SectionCardProps {
   tone?: Tone;
   isRequired?: boolean;
   trailing?: ReactNode;
-  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -26,11 +25,10 @@ export function SectionCard({
   tone,
   isRequired = false,
   trailing,
-  style,
   children,
 }: SectionCardProps): ReactNode {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.titles}>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Button, type LabeledAction } from '@/components/ui/Button';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme/tokens';
 
@@ -9,11 +8,10 @@ interface SectionHeaderProps {
   title: string;
   /** Muted text at the right, such as a count. */
   caption?: string;
-  action?: LabeledAction;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, caption, action, style }: SectionHeaderProps): ReactNode {
+export function SectionHeader({ title, caption, style }: SectionHeaderProps): ReactNode {
   return (
     <View style={[styles.header, style]}>
       <Typography variant="heading" role="heading" style={styles.title}>
@@ -24,7 +22,6 @@ export function SectionHeader({ title, caption, action, style }: SectionHeaderPr
           {caption}
         </Typography>
       ) : null}
-      {action && <Button {...action} variant="text" />}
     </View>
   );
 }
