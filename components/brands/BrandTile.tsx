@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { ImageTouchable } from '@/components/media/ImageTouchable';
 import { StoredImage } from '@/components/media/StoredImage';
 import { Badge } from '@/components/ui/Badge';
+import { FadedSwatch } from '@/components/ui/FadedSwatch';
 import { Typography } from '@/components/ui/Typography';
-import { SWATCHES } from '@/constants/swatches';
 import { getBrandImagePaths, type Brand } from '@/domain/brand';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -37,10 +36,7 @@ export const BrandTile = memo(function BrandTile({ brand, isLinked, column }: Br
           path={coverPath}
           fallback={
             <>
-              <Image
-                source={SWATCHES[brand.categories[0] ?? 'other']}
-                style={[StyleSheet.absoluteFill, styles.swatch]}
-              />
+              <FadedSwatch category={brand.categories[0]} />
               <BrandLogo brand={brand} size={64} />
             </>
           }
@@ -64,6 +60,5 @@ const styles = StyleSheet.create({
   right: { marginLeft: 6 },
   picture: { marginBottom: 6 },
   cover: { aspectRatio: 1, borderRadius: radius.lg },
-  swatch: { opacity: 0.35 },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

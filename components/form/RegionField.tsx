@@ -2,20 +2,13 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ChoiceOption } from '@/components/form/ChoiceChipsField';
 import { Field } from '@/components/form/Field';
 import { MultiChoiceChipsField } from '@/components/form/MultiChoiceChipsField';
 import { PickerBox } from '@/components/form/PickerBox';
+import { RegionChips } from '@/components/form/RegionChips';
 import { useField, type ControlledFieldProps } from '@/components/form/useField';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { REGIONS, type Region } from '@/domain/catalog';
-
-function useRegionOptions(): ChoiceOption<Region>[] {
-  const { t } = useTranslation();
-  return REGIONS.map((region) => ({ value: region, label: t(`catalog.region.${region}`) }));
-}
 
 /** One region, chosen in a sheet. */
 export function RegionField<TValues extends FieldValues, TOutput>(
@@ -23,7 +16,6 @@ export function RegionField<TValues extends FieldValues, TOutput>(
 ): ReactNode {
   const { t } = useTranslation();
   const { value, setValue, fieldProps } = useField<TValues, TOutput, Region | null>(props);
-  const options = useRegionOptions();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectRegion(region: Region): void {
@@ -51,19 +43,7 @@ export function RegionField<TValues extends FieldValues, TOutput>(
           setIsOpen(false);
         }}
       >
-        <ChipGroup role="radiogroup">
-          {options.map((option) => (
-            <Chip
-              key={option.value}
-              role="radio"
-              label={option.label}
-              isSelected={option.value === value}
-              onPress={() => {
-                selectRegion(option.value);
-              }}
-            />
-          ))}
-        </ChipGroup>
+        <RegionChips value={value} onChange={selectRegion} />
       </BottomSheet>
     </Field>
   );
@@ -72,5 +52,7 @@ export function RegionField<TValues extends FieldValues, TOutput>(
 export function MultiRegionField<TValues extends FieldValues, TOutput>(
   props: ControlledFieldProps<TValues, TOutput, Region[]>,
 ): ReactNode {
-  return <MultiChoiceChipsField<TValues, TOutput, Region> {...props} options={useRegionOptions()} />;
+  const { t } = useTranslation();
+  const options = REGIONS.map((region) => ({ value: region, label: t(`catalog.region.${region}`) }));
+  return <MultiChoiceChipsField<TValues, TOutput, Region> {...props} options={options} />;
 }

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +5,8 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DETAIL_SHEET_OVERLAP } from '@/components/layout/DetailHeader';
+import { FadedSwatch } from '@/components/ui/FadedSwatch';
 import { PhotoLabel } from '@/components/ui/PhotoLabel';
-import { SWATCHES } from '@/constants/swatches';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Category } from '@/domain/catalog';
 import { spacing } from '@/theme/tokens';
@@ -27,11 +26,7 @@ interface MediaCarouselProps {
 }
 
 /** The hero of a `DetailHeader`. A tap opens an image full screen, and a long press offers to save it. */
-export function MediaCarousel({
-  items,
-  fallbackCategory = 'other',
-  height = 240,
-}: MediaCarouselProps): ReactNode {
+export function MediaCarousel({ items, fallbackCategory, height = 240 }: MediaCarouselProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -44,7 +39,7 @@ export function MediaCarousel({
   if (items.length === 0)
     return (
       <View style={[slideSize, { backgroundColor: colors.surfaceMuted }]}>
-        <Image source={SWATCHES[fallbackCategory]} style={[StyleSheet.absoluteFill, styles.swatch]} />
+        <FadedSwatch category={fallbackCategory} />
         <PhotoLabel icon="image-outline" label={t('viewer.noImages')} style={styles.label} />
       </View>
     );
@@ -88,7 +83,6 @@ export function MediaCarousel({
 }
 
 const styles = StyleSheet.create({
-  swatch: { opacity: 0.35 },
   label: {
     position: 'absolute',
     right: spacing.md,

@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { BrandPickerField } from '@/components/brands/BrandPickerField';
 import { MultiCategoryField } from '@/components/form/CategoryField';
 import { Field } from '@/components/form/Field';
+import { RegionChips } from '@/components/form/RegionChips';
 import { MultiRegionField } from '@/components/form/RegionField';
 import { TextField } from '@/components/form/TextField';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { REGIONS, type Role } from '@/domain/catalog';
+import type { Role } from '@/domain/catalog';
 import type { ProfileFormOutput, ProfileFormValues } from '@/domain/profile-form';
 
 type ProfileControl = Control<ProfileFormValues, unknown, ProfileFormOutput>;
@@ -101,17 +100,7 @@ function DesignerRegionSection({ control }: { control: ProfileControl }): ReactN
       isRequired
     >
       <Field label={t('profile.region')} isLabelHidden error={fieldState.error?.message}>
-        <ChipGroup role="radiogroup">
-          {REGIONS.map((region) => (
-            <Chip
-              key={region}
-              role="radio"
-              label={t(`catalog.region.${region}`)}
-              isSelected={field.value.includes(region)}
-              onPress={() => field.onChange([region])}
-            />
-          ))}
-        </ChipGroup>
+        <RegionChips value={field.value[0] ?? null} onChange={(region) => field.onChange([region])} />
       </Field>
     </SectionCard>
   );

@@ -7,11 +7,8 @@ import { ChoiceChipsField } from '@/components/form/ChoiceChipsField';
 import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { UnitToggle } from '@/components/form/UnitToggle';
-import { QuoteBreakdown } from '@/components/quotes/QuoteBreakdown';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { AREA_UNITS, PROPOSAL_UNITS } from '@/domain/catalog';
-import { getRequirement, type Project } from '@/domain/project';
-import { parsePricing, PRICING_FIELD_NAMES } from '@/domain/proposal-form';
 import type { ProposalControl } from '@/hooks/useProposalForm';
 import { useQuoteText } from '@/hooks/useQuoteText';
 
@@ -91,31 +88,6 @@ function CoverageField({ control }: { control: ProposalControl }): ReactNode {
       suffix={
         <UnitToggle label={label} units={AREA_UNITS} value={areaUnit.value} onChange={areaUnit.onChange} />
       }
-    />
-  );
-}
-
-/** The total as the designer will see it, updated as the rep types. */
-export function QuotePreview({
-  control,
-  project,
-}: {
-  control: ProposalControl;
-  project: Project | null;
-}): ReactNode {
-  const { t } = useTranslation();
-  const [category, unitPrice, unit, coverageArea, coverageUnit, isVatIncluded, deliveryFee] = useWatch({
-    control,
-    name: ['category', ...PRICING_FIELD_NAMES],
-  });
-  const pricing = parsePricing({ unitPrice, unit, coverageArea, coverageUnit, isVatIncluded, deliveryFee });
-  if (pricing === null || project === null || category === null) return null;
-
-  return (
-    <QuoteBreakdown
-      title={t('proposalEditor.price.preview')}
-      pricing={pricing}
-      requirement={getRequirement(project, category)}
     />
   );
 }

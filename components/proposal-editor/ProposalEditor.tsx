@@ -26,9 +26,10 @@ import { useSubmitHint } from '@/hooks/useSubmitHint';
 
 import { DeliverySection } from './DeliverySection';
 import { EarlierProposals } from './EarlierProposals';
-import { PriceSection, QuotePreview } from './PriceSection';
+import { PriceSection } from './PriceSection';
 import { ImagesSection, MessageSection, ProductSection } from './ProposalSections';
 import { ProposalEditorActions } from './ProposalEditorActions';
+import { QuotePreview } from './QuotePreview';
 import { SendConfirmationSheet } from './SendConfirmationSheet';
 
 interface ProposalEditorProps {

@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { StoredImage } from '@/components/media/StoredImage';
-import { SWATCHES } from '@/constants/swatches';
+import { FadedSwatch } from '@/components/ui/FadedSwatch';
 import type { Proposal } from '@/domain/proposal';
 import { getThumbnailPath } from '@/domain/storage-paths';
 import { radius } from '@/theme/tokens';
@@ -14,20 +13,14 @@ interface ProposalThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The proposal's first image. Without one, a faded swatch names the category without posing as the product. */
+/** The proposal's first image, or the faded swatch of its category. */
 export function ProposalThumbnail({ proposal, size = 48, style }: ProposalThumbnailProps): ReactNode {
   const [imagePath] = proposal.imagePaths;
   return (
     <StoredImage
       path={imagePath === undefined ? null : getThumbnailPath(imagePath)}
-      fallback={
-        <Image source={SWATCHES[proposal.category]} style={[StyleSheet.absoluteFill, styles.swatch]} />
-      }
+      fallback={<FadedSwatch category={proposal.category} />}
       style={[{ width: size, height: size, borderRadius: size > 60 ? radius.md : radius.sm }, style]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: { opacity: 0.35 },
-});

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { LIMITS } from '@/domain/limits';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useProposalAllowance } from '@/hooks/useProposalAllowance';
 
 /** Writing needs neither points nor a connection, so only the limit per project disables it. */
 export function WriteProposalBar({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
+  const { formatErrorCode } = useFormatters();
   const { cost, balance, remainingCount } = useProposalAllowance(projectId);
   const isLimitReached = remainingCount === 0;
   const needsPoints = !isLimitReached && cost !== undefined && balance !== undefined && balance < cost;
-  const limitHint = isLimitReached
-    ? t('errors.limit', { proposalsPerProject: LIMITS.proposalsPerProject })
-    : null;
+  const limitHint = isLimitReached ? formatErrorCode('limit') : null;
 
   return (
     <ActionBar

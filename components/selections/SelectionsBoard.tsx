@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Category } from '@/domain/catalog';
+import { isProjectClosed } from '@/domain/draft';
 import { getRequirement, type Project } from '@/domain/project';
 import type { AssessedProposal } from '@/domain/quote-comparison';
 import { summarizeSelections } from '@/domain/selections';
@@ -27,15 +28,15 @@ export function SelectionsBoard({ project, proposals, onOpenCategory }: Selectio
   const { t } = useTranslation();
   const selections = summarizeSelections(project, proposals);
   const items = orderBy(selections.items, [({ quote }) => quote.totalAmount ?? 0], ['desc']);
-  const isProjectClosed = project.status === 'completed' || project.status === 'cancelled';
+  const isClosed = isProjectClosed(project);
 
   return (
     <View style={styles.board}>
       {items.length === 0 ? (
         <EmptyState
           icon="checkmark-done-outline"
-          title={t(isProjectClosed ? 'selections.empty.closedTitle' : 'selections.empty.title')}
-          message={isProjectClosed ? undefined : t('selections.empty.message')}
+          title={t(isClosed ? 'selections.empty.closedTitle' : 'selections.empty.title')}
+          message={isClosed ? undefined : t('selections.empty.message')}
         />
       ) : (
         <MaterialMosaic proposals={items.map(({ proposal }) => proposal)} />
@@ -53,7 +54,7 @@ export function SelectionsBoard({ project, proposals, onOpenCategory }: Selectio
                 category={category}
                 proposalCount={proposalCount}
                 location={getRequirement(project, category)?.location}
-                isProjectOpen={!isProjectClosed}
+                isProjectOpen={!isClosed}
                 onPress={() => onOpenCategory(category)}
               />
             ))}
