@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/domain/calendar-date';
 
 import { resolveProjectPath } from '../cli/paths';
 
-const QUIET_PERIOD_MS = 450;
+const IDLE_PERIOD_MS = 450;
 const IDLE_TIMEOUT_MS = 20_000;
 const LONG_PRESS_MS = 900;
 
@@ -40,7 +40,7 @@ export class AppDriver {
 
   async press(name: string): Promise<void> {
     await (await this.findElement(name)).click();
-    await this.waitUntilStill();
+    await this.waitUntilIdle();
   }
 
   async longPress(name: string): Promise<void> {
@@ -77,7 +77,7 @@ export class AppDriver {
     const { width = 0, height = 0 } = this.page.viewportSize() ?? {};
     await this.page.mouse.move(width / 2, height / 2);
     await this.page.mouse.wheel(deltaX, deltaY);
-    await this.waitUntilStill();
+    await this.waitUntilIdle();
   }
 
   async failUploads(): Promise<void> {
@@ -107,20 +107,20 @@ export class AppDriver {
     await this.page.evaluate((scale) => window.gyeol.applyFontScale(scale), fontScale);
   }
 
-  /** Waits until no skeleton is shown and the screen is still. */
+  /** Waits until no skeleton is shown and the screen is idle. */
   async waitUntilLoaded(): Promise<void> {
     const skeletons = this.page.locator('[role=progressbar][aria-busy=true]').filter({ visible: true });
     do {
       await skeletons.first().waitFor({ state: 'detached' });
-      await this.waitUntilStill();
+      await this.waitUntilIdle();
     } while ((await skeletons.count()) > 0);
   }
 
   /** Waits until the app has rendered, its images have loaded, and no element has been added or removed for a moment. */
-  async waitUntilStill(): Promise<void> {
+  async waitUntilIdle(): Promise<void> {
     await this.page.locator('#root > *').first().waitFor({ state: 'attached' });
     await this.page.evaluate(
-      async ({ quietPeriodMs, timeoutMs }) => {
+      async ({ idlePeriodMs, timeoutMs }) => {
         const deadline = performance.now() + timeoutMs;
         let changedAt = performance.now();
         const observer = new MutationObserver(() => (changedAt = performance.now()));
@@ -130,7 +130,7 @@ export class AppDriver {
           characterData: true,
           attributeFilter: ['src'],
         });
-        while (performance.now() - changedAt < quietPeriodMs) {
+        while (performance.now() - changedAt < idlePeriodMs) {
           if (performance.now() > deadline)
             throw new Error(`The screen still changes after ${timeoutMs} ms.`);
           await new Promise((resolve) => setTimeout(resolve, 50));
@@ -142,7 +142,7 @@ export class AppDriver {
         }
         observer.disconnect();
       },
-      { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: IDLE_TIMEOUT_MS },
+      { idlePeriodMs: IDLE_PERIOD_MS, timeoutMs: IDLE_TIMEOUT_MS },
     );
   }
 }

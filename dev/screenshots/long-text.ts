@@ -25,14 +25,14 @@ const MAX_LENGTH_BY_FIELD: Partial<Record<string, number>> = {
   repName: LIMITS.nameLength,
 };
 
-function stretchValue(value: unknown, fieldName: string): unknown {
+function padValue(value: unknown, fieldName: string): unknown {
   const maxLength = MAX_LENGTH_BY_FIELD[fieldName];
   if (typeof value === 'string' && value && maxLength) return value.padEnd(maxLength, ` ${value}`).trimEnd();
-  if (Array.isArray(value)) return value.map((item) => stretchValue(item, fieldName));
-  return value?.constructor === Object ? stretchText(value) : value;
+  if (Array.isArray(value)) return value.map((item) => padValue(item, fieldName));
+  return value?.constructor === Object ? padTextFields(value) : value;
 }
 
 /** Repeats the text of each field up to its limit. The original text stays as a prefix, so steps still find it. */
-export function stretchText(data: DocumentData): DocumentData {
-  return mapValues(data, (value, fieldName) => stretchValue(value, String(fieldName)));
+export function padTextFields(data: DocumentData): DocumentData {
+  return mapValues(data, (value, fieldName) => padValue(value, String(fieldName)));
 }

@@ -77,7 +77,7 @@ async function arrangeState(
   await page.addStyleTag({ content: '* { outline: none !important; }' });
   if (fontScale !== 1) await app.applyFontScale(fontScale);
   const waitForScreen = (): Promise<void> =>
-    scenario.state === 'loading' ? app.waitUntilStill() : app.waitUntilLoaded();
+    scenario.state === 'loading' ? app.waitUntilIdle() : app.waitUntilLoaded();
   await waitForScreen();
 
   if (scenario.steps) {
@@ -92,7 +92,7 @@ async function arrangeState(
   }
   if (scenario.state === 'offline') {
     await page.context().setOffline(true);
-    await app.waitUntilStill();
+    await app.waitUntilIdle();
   }
 }
 

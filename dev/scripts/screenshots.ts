@@ -19,7 +19,7 @@ import { startEmulators } from '../emulators/start-emulators';
 import { createEmulatorAdminApp } from '../functions/admin-app';
 import { captureLogin, getAccountEmail, launchBrowser } from '../screenshots/browser-session';
 import { readSnapshot, restoreSnapshot } from '../screenshots/firestore-snapshot';
-import { stretchText } from '../screenshots/long-text';
+import { padTextFields } from '../screenshots/long-text';
 import { groupIntoBatches, planScreenshots, type Screenshot } from '../screenshots/plan-screenshots';
 import { exportPreview, servePreview } from '../screenshots/preview-server';
 import { NO_PROFILE_ACCOUNT } from '../screenshots/scenario';
@@ -55,7 +55,7 @@ runScript(async () => {
     password: TEST_PASSWORD,
   });
   const seed = await readSnapshot(firestore);
-  const longTextSeed = mapValues(seed, stretchText);
+  const longTextSeed = mapValues(seed, padTextFields);
 
   const browser = await launchBrowser();
   const getLogin = memoize((userId: string) => captureLogin(browser, userId));

@@ -8,7 +8,7 @@ async function signInWithWrongPassword(app: AppDriver): Promise<void> {
   await app.findElement(app.t('errors.invalid-credentials'));
 }
 
-async function forgetSavedProfile(app: AppDriver): Promise<void> {
+async function clearSavedProfile(app: AppDriver): Promise<void> {
   await app.page.evaluate(() => {
     for (const key of Object.keys(localStorage)) if (key.startsWith('mirror:')) localStorage.removeItem(key);
   });
@@ -67,7 +67,7 @@ const profileScenarios: Scenario[] = [
   { ...repSetup, state: 'content' },
   { ...repSetup, state: 'invalid', steps: (app) => app.press(app.t('profile.start')) },
   { ...repSetup, state: 'terms', steps: (app) => app.scrollBy(2000) },
-  { screen: 'profile-unavailable', state: 'error', account: 'rep', path: '/', steps: forgetSavedProfile },
+  { screen: 'profile-unavailable', state: 'error', account: 'rep', path: '/', steps: clearSavedProfile },
   { screen: 'edit-profile', state: 'content', account: 'rep', path: '/profile' },
   { screen: 'edit-profile', state: 'offline', account: 'rep', path: '/profile' },
   {

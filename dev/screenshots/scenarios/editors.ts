@@ -21,7 +21,7 @@ async function addProjectFiles(
 ): Promise<void> {
   await app.press(app.t('media.attachments.add'));
   await app.pickFiles(app.t(`media.attachments.source.${source}`), paths);
-  await app.waitUntilStill();
+  await app.waitUntilIdle();
 }
 
 async function showUploadStates(app: AppDriver): Promise<void> {
@@ -36,7 +36,7 @@ async function showUploadStates(app: AppDriver): Promise<void> {
 
 async function reuseFirstProposal(app: AppDriver): Promise<void> {
   await app.page.getByRole('button').filter({ hasText: '₩' }).first().click();
-  await app.waitUntilStill();
+  await app.waitUntilIdle();
 }
 
 async function openConfirmation(app: AppDriver): Promise<void> {
@@ -47,7 +47,7 @@ async function openConfirmation(app: AppDriver): Promise<void> {
 
 async function changeTitle(app: AppDriver): Promise<void> {
   await app.fill(app.t('projectEditor.basics.name'), '성수 로프트 오피스 2차');
-  await app.waitUntilStill();
+  await app.waitUntilIdle();
 }
 
 async function sendAndLoseResponse(app: AppDriver): Promise<void> {

@@ -12,7 +12,7 @@ const viewer = { screen: 'image-viewer', account: 'rep', path: `/rep/projects/${
 
 async function openFirstImage(app: AppDriver, delayMs: number): Promise<void> {
   await app.page.mouse.click(180, 160, { delay: delayMs });
-  await app.waitUntilStill();
+  await app.waitUntilIdle();
 }
 
 async function openPanorama(app: AppDriver): Promise<void> {
