@@ -1,0 +1,1 @@
+export { resolveSystemPath as redirectSystemPath } from '@/utils/resolve-system-path';
