@@ -6,6 +6,7 @@ import { ScreenStack } from '@/components/layout/ScreenStack';
 import { ConfirmProvider } from '@/components/ui/ConfirmProvider';
 import { PortalHost } from '@/components/ui/PortalHost';
 import { useSession } from '@/contexts/SessionContext';
+import { useIsSessionSettled } from '@/hooks/useIsSessionSettled';
 
 import { AccountEffects } from './AccountEffects';
 import { ProfileUnavailableScreen } from './ProfileUnavailableScreen';
@@ -14,11 +15,12 @@ import { useClosePortals } from './useClosePortals';
 
 export function RootNavigator(): ReactNode {
   const { phase } = useSession();
+  const isSessionSettled = useIsSessionSettled();
   useClosePortals();
 
-  // The guards would discard a launch link if they ran before the restored profile is known.
+  // The guards would discard a launch link if they ran before the session has settled.
   const [hasStarted, setHasStarted] = useState(false);
-  if (!hasStarted && phase !== 'loadingProfile' && phase !== 'profileUnavailable') setHasStarted(true);
+  if (!hasStarted && isSessionSettled) setHasStarted(true);
 
   useEffect(() => {
     void hideAsync();
