@@ -1,4 +1,4 @@
-import { includesInstallation } from './delivery-terms';
+import { includesInstallation, toggleDeliveryPhrase } from './delivery-terms';
 
 test.each([
   '설치 포함',
@@ -33,4 +33,13 @@ test.each([
   'No installation included',
 ])('"%s" does not include installation', (deliveryTerms) => {
   expect(includesInstallation(deliveryTerms)).toBe(false);
+});
+
+test.each([
+  ['', '상차도'],
+  ['운임 1,000원, ', '운임 1,000원, 상차도'],
+  ['운임 1,000원, 상차도', '운임 1,000원'],
+  ['상차도 불가', '상차도 불가, 상차도'],
+])('toggling a delivery phrase in "%s" gives "%s"', (terms, expectedTerms) => {
+  expect(toggleDeliveryPhrase(terms, '상차도')).toBe(expectedTerms);
 });

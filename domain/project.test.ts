@@ -1,18 +1,12 @@
 import { findPublishIssues, type ProjectContent } from './project';
+import { EMPTY_PROJECT_CONTENT } from './project-form';
 
 function buildContent(overrides: Partial<ProjectContent>): ProjectContent {
   return {
+    ...EMPTY_PROJECT_CONTENT,
     title: '성수 카페',
     region: 'seoul',
-    areaText: '',
-    budgetMin: null,
-    budgetMax: null,
-    startDate: null,
-    endDate: null,
     categories: ['tile'],
-    quantityRequirements: {},
-    preferredBrands: [],
-    notes: '',
     ...overrides,
   };
 }

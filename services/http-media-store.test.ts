@@ -86,7 +86,7 @@ test('upload succeeds after two transient server errors', async () => {
 });
 
 test.each([{ statuses: [403, 200] }, { statuses: [503, 503, 503, 200] }])(
-  'upload gives up before the 200 of $statuses',
+  'upload stops retrying before the 200 of $statuses',
   async ({ statuses }) => {
     const { store } = createStore({ statuses: [...statuses] });
 

@@ -43,7 +43,7 @@ test.each([
   expect(saveLike.mock.calls.flat()).toEqual(expectedRequests);
 });
 
-test('a saved Like gives way to the server’s value after the grace period', async () => {
+test('a saved Like is replaced by the server’s value after the grace period', async () => {
   const store = createPendingLikesStore();
   await store.setLike('proposal', true, createSaveLike());
 

@@ -21,8 +21,8 @@ export interface FloorPlan {
   furniture: string[];
 }
 
-const INK = '#2b302d';
-const FONT = 'font-family="Noto Sans CJK KR, sans-serif"';
+const LINE_COLOR = '#2b302d';
+const FONT_ATTRIBUTE = 'font-family="Noto Sans CJK KR, sans-serif"';
 const FINISH_PATTERNS = `
   <pattern id="wood" width="2400" height="360" patternUnits="userSpaceOnUse"><path d="M0 0h2400v360H0z" fill="#f4ead9" stroke="none"/><path d="M0 5h2400M0 185h2400M400 0v180M1600 180v180" stroke="#dccbae" stroke-width="10"/></pattern>
   <pattern id="tile" width="400" height="400" patternUnits="userSpaceOnUse"><path d="M0 0h400v400H0z" fill="#e8f0ec" stroke="none"/><path d="M0 5h400M5 0v400" stroke="#c3d3cb" stroke-width="10"/></pattern>`;
@@ -36,7 +36,7 @@ function drawAt([x, y, degrees]: Placement, content: string): string {
 }
 
 function drawText(x: number, y: number, size: number, text: string): string {
-  return `<text x="${x}" y="${y}" font-size="${size}" text-anchor="middle" fill="${INK}" stroke="none">${text}</text>`;
+  return `<text x="${x}" y="${y}" font-size="${size}" text-anchor="middle" fill="${LINE_COLOR}" stroke="none">${text}</text>`;
 }
 
 const CHAIR = `${drawRectangle([-210, -200, 420, 400], 'rx="110"')}<path d="M-210-110q210-110 420 0" fill="none"/>`;
@@ -88,7 +88,7 @@ export function drawFloorPlan({
       drawText(x, y, 230, `<tspan font-weight="700">${name}</tspan>`) +
       drawText(x, y + 250, 170, `${((roomWidth * roomDepth) / 1e6).toFixed(1)} m²`),
   );
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1130" viewBox="-2000 -1700 15000 10594" ${FONT} stroke="${INK}" stroke-width="13" fill="#fff">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1130" viewBox="-2000 -1700 15000 10594" ${FONT_ATTRIBUTE} stroke="${LINE_COLOR}" stroke-width="13" fill="#fff">
     ${FINISH_PATTERNS}${drawRectangle([-2000, -1700, 15000, 10600], 'stroke="none"')}
     ${rooms.map((room) => drawRectangle(room.bounds, `fill="url(#${room.finish})" stroke-width="100"`)).join('')}
     ${drawRectangle([0, 0, width, depth], 'fill="none" stroke-width="190"')}

@@ -38,7 +38,7 @@ test.each(['{"data":', '{"data":5,"savedAt":1}'])('the corrupt entry %s reads as
   expect(await createMirror().read('feed', z.string())).toBeNull();
 });
 
-test('the oldest entry makes room for a new one, also after a restart', async () => {
+test('the oldest entry is evicted for a new one, also after a restart', async () => {
   await writeTexts(createMirror(), { first: MEGABYTE_OF_TEXT, second: MEGABYTE_OF_TEXT });
 
   await writeTexts(createMirror(), { third: MEGABYTE_OF_TEXT });

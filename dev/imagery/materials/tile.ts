@@ -60,7 +60,7 @@ export function createEncaustic(groundColor: string, lineColor: string, accentCo
   const layout = createBondLayout(size, size);
   const fillShape = (base: Vector, color: Vector, distance: number): Vector =>
     mix(base, color, smoothStep(0.008, -0.008, distance));
-  const pattern: Texture = (u, v) => {
+  return (u, v) => {
     const { along, across, edgeDistance } = layout(u, v);
     const major = (2 * Math.max(Math.abs(along), Math.abs(across))) / size;
     const minor = (2 * Math.min(Math.abs(along), Math.abs(across))) / size;
@@ -83,5 +83,4 @@ export function createEncaustic(groundColor: string, lineColor: string, accentCo
       gloss: 0.15,
     };
   };
-  return pattern;
 }

@@ -42,7 +42,7 @@ function getSimilarity(
   return alignment * Math.max(0, 1 - planeDistance / PLANE_TOLERANCE);
 }
 
-function filterPass(source: VectorBuffer, geometry: GeometryBuffers, stride: number): VectorBuffer {
+function applyFilterPass(source: VectorBuffer, geometry: GeometryBuffers, stride: number): VectorBuffer {
   const result = new VectorBuffer(source.width, source.height);
   const pixelCount = source.width * source.height;
   for (let index = 0; index < pixelCount; index++) {
@@ -68,5 +68,5 @@ export function denoiseBuffer(
 ): VectorBuffer {
   return steps
     .flatMap((step) => [step, step * source.width])
-    .reduce((buffer, stride) => filterPass(buffer, geometry, stride), source);
+    .reduce((buffer, stride) => applyFilterPass(buffer, geometry, stride), source);
 }
