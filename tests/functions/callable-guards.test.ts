@@ -1,5 +1,5 @@
-import { FUNCTIONS_REGION } from '@/domain/callables';
 import { EMULATOR_PROJECT_ID, getLoopbackUrl } from '@/dev/emulators/ports';
+import { FUNCTIONS_REGION } from '@/domain/callables';
 import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import { setBlock } from '@/functions/src/blocks/set-block';
 import { exportWorkbook } from '@/functions/src/exports/export-workbook';

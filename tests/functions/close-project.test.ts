@@ -87,19 +87,16 @@ test("closeProject refuses another designer's project", async () => {
 
 describe('cancellation refunds', () => {
   test.each([
-    ['23 h 59 min', DAY_MS - 60_000, 100],
-    ['24 h 1 min', DAY_MS + 60_000, 90],
-  ])(
-    'a cancellation %s after the proposal leaves the balance as expected',
-    async (_, delayMs, expectedBalance) => {
-      const { project, rep } = await createProposal(server);
-      server.advanceClock(delayMs);
+    ['23 h 59 min', 100, DAY_MS - 60_000],
+    ['24 h 1 min', 90, DAY_MS + 60_000],
+  ])('a cancellation %s after the proposal leaves a balance of %d', async (_, expectedBalance, delayMs) => {
+    const { project, rep } = await createProposal(server);
+    server.advanceClock(delayMs);
 
-      await applyClosure(server, project, 'cancelled');
+    await applyClosure(server, project, 'cancelled');
 
-      expect(await getWalletBalance(server, rep.id)).toBe(expectedBalance);
-    },
-  );
+    expect(await getWalletBalance(server, rep.id)).toBe(expectedBalance);
+  });
 
   test('the window ends at closedAt, however late the trigger runs', async () => {
     const { project, rep } = await createProposal(server);
@@ -231,9 +228,9 @@ test('a project deleted in the console leaves the feed', async () => {
 test("a project that reuses a deleted project's id cannot refund its proposals", async () => {
   const { project, rep } = await createProposal(server);
   await server.collections.projects.doc(project.id).delete();
-  const impostorProject = await createOpenProject(server, { projectId: project.id });
+  const projectWithSameId = await createOpenProject(server, { projectId: project.id });
 
-  await applyClosure(server, impostorProject, 'cancelled');
+  await applyClosure(server, projectWithSameId, 'cancelled');
 
   expect(await getWalletBalance(server, rep.id)).toBe(90);
 });

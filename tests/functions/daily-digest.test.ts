@@ -14,20 +14,19 @@ import { createTestServer, type TestServer } from '@/tests/support/server/test-s
 let server: TestServer;
 beforeEach(() => {
   server = createTestServer();
+  advanceToNextMorning(server);
 });
 
 function createDigestRep(overrides?: RepOptions) {
   return createRep(server, { isDigestEnabled: true, regions: ['jeju'], ...overrides });
 }
 
-async function runMornings(morningCount: number) {
-  for (let index = 0; index < morningCount; index++) {
+async function runDailyDigests(dayCount: number) {
+  for (let index = 0; index < dayCount; index++) {
     advanceToNextMorning(server);
     await sendDailyDigest(server);
   }
 }
-
-beforeEach(() => advanceToNextMorning(server));
 
 describe('the digest', () => {
   test("counts the open projects that match outside the rep's regions", async () => {
@@ -38,7 +37,7 @@ describe('the digest', () => {
     await createOpenProject(server, { categories: ['paint'] });
     await applyClosure(server, await createOpenProject(server), 'cancelled');
 
-    await runMornings(1);
+    await runDailyDigests(1);
 
     expect(await getInboxEntries(server, rep.id)).toMatchObject([
       { type: 'new_project', event: 'daily_digest', textParameters: { count: 2 } },
@@ -49,7 +48,7 @@ describe('the digest', () => {
     const rep = await createDigestRep();
     await createOpenProject(server);
 
-    await runMornings(2);
+    await runDailyDigests(2);
 
     expect(await getInboxEvents(server, rep.id)).toEqual(['daily_digest']);
   });
@@ -57,7 +56,7 @@ describe('the digest', () => {
   test('is sent once when the schedule is retried an hour later', async () => {
     await createDigestRep();
     await createOpenProject(server);
-    await runMornings(1);
+    await runDailyDigests(1);
     server.advanceClock(HOUR_MS);
 
     await sendDailyDigest(server);
@@ -69,7 +68,7 @@ describe('the digest', () => {
     const rep = await createDigestRep({ isDigestEnabled: false });
     await createOpenProject(server);
 
-    await runMornings(1);
+    await runDailyDigests(1);
 
     expect(await getInboxEvents(server, rep.id)).toEqual([]);
   });
@@ -78,7 +77,7 @@ describe('the digest', () => {
     const proposal = await createProposal(server, { rep: await createDigestRep() });
     await applyBlock(server, proposal);
 
-    await runMornings(1);
+    await runDailyDigests(1);
 
     expect(await getInboxEvents(server, proposal.rep.id)).toEqual([]);
   });
@@ -88,7 +87,7 @@ describe('unopened proposals', () => {
   test('are not reported within their first day', async () => {
     const { designer } = await createProposal(server);
 
-    await runMornings(1);
+    await runDailyDigests(1);
 
     expect(await getInboxEvents(server, designer.id)).toEqual([]);
   });
@@ -98,7 +97,7 @@ describe('unopened proposals', () => {
     await createProposal(server, { project });
     await createProposalWithStatus(server, 'viewed', { project });
 
-    await runMornings(3);
+    await runDailyDigests(3);
 
     expect(await getInboxEntries(server, designer.id)).toMatchObject([
       { type: 'progress', event: 'proposals_unopened', refId: project.id, textParameters: { count: 2 } },
@@ -109,7 +108,7 @@ describe('unopened proposals', () => {
     const proposal = await createProposal(server);
     await applyBlock(server, proposal);
 
-    await runMornings(2);
+    await runDailyDigests(2);
 
     expect(await getInboxEvents(server, proposal.designer.id)).toEqual([]);
   });
@@ -118,7 +117,7 @@ describe('unopened proposals', () => {
     const { project, designer } = await createProposal(server);
     await applyClosure(server, project, 'completed');
 
-    await runMornings(2);
+    await runDailyDigests(2);
 
     expect(await getInboxEvents(server, designer.id)).toEqual([]);
   });
@@ -130,7 +129,7 @@ describe('a project past its end date', () => {
   test('is reported once while it is open', async () => {
     const { designer } = await createOpenProject(server, pastSchedule);
 
-    await runMornings(2);
+    await runDailyDigests(2);
 
     expect(await getInboxEvents(server, designer.id)).toEqual(['project_overdue']);
   });
@@ -139,7 +138,7 @@ describe('a project past its end date', () => {
     const project = await createOpenProject(server, pastSchedule);
     await applyClosure(server, project, 'completed');
 
-    await runMornings(1);
+    await runDailyDigests(1);
 
     expect(await getInboxEvents(server, project.designer.id)).toEqual([]);
   });

@@ -9,12 +9,23 @@ import { createTestServer, getEmulatorServer } from '@/tests/support/server/test
 
 const server = createTestServer();
 
+afterEach(() => jest.restoreAllMocks());
+
 test('deleteAccount disables the Auth user at once', async () => {
   const designer = await createDesigner(server);
 
   await designer.call(deleteAccount, {});
 
   expect(await server.auth.getUser(designer.id)).toMatchObject({ disabled: true });
+});
+
+test('deleteAccount revokes the refresh tokens', async () => {
+  const designer = await createDesigner(server);
+  const revokeRefreshTokens = jest.spyOn(server.auth, 'revokeRefreshTokens');
+
+  await designer.call(deleteAccount, {});
+
+  expect(revokeRefreshTokens).toHaveBeenCalledWith(designer.id);
 });
 
 test('deleteAccount stops pushes at once', async () => {

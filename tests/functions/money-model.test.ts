@@ -204,26 +204,26 @@ const advanceDayCommand = createCommand(
 const viewCommands = generateProposalCommands(
   'view',
   'designer',
-  (model, p) => model.viewProposal(p),
+  (model, proposal) => model.viewProposal(proposal),
   viewProposal,
 );
 const likeCommands = generateProposalCommands(
   'like',
   'designer',
-  (model, p, isLiked) => model.setLike(p, isLiked),
+  (model, proposal, isLiked) => model.setLike(proposal, isLiked),
   setLike,
 );
 const withdrawCommands = generateProposalCommands(
   'withdraw',
   'rep',
-  (model, p) => model.withdrawProposal(p),
+  (model, proposal) => model.withdrawProposal(proposal),
   withdrawAsRep,
 );
 const acceptCommands = generateProposalCommands(
   'accept',
   'designer',
-  (model, proposal, confirms) => model.acceptProposal(proposal, confirms),
-  (proposal, confirms, accepted) => acceptAsDesigner(proposal, confirms ? accepted?.id : null),
+  (model, proposal, isConfirmed) => model.acceptProposal(proposal, isConfirmed),
+  (proposal, isConfirmed, accepted) => acceptAsDesigner(proposal, isConfirmed ? accepted?.id : null),
 );
 
 /** Commands that end a project or an account are rare, so that most of a sequence acts on open projects. */

@@ -9,12 +9,9 @@ import { getInboxEntries, getProject, getWalletBalance } from '@/tests/support/s
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
 let server: TestServer;
-beforeEach(() => {
-  server = createTestServer();
-});
-
 let errorLogs: unknown[][];
 beforeEach(() => {
+  server = createTestServer();
   errorLogs = captureErrorLogs();
 });
 afterEach(() => jest.restoreAllMocks());

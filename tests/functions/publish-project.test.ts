@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { DAY_MS } from '@/domain/calendar-date';
 import { getErrorCode } from '@/domain/errors';
 import { publishProject } from '@/functions/src/projects/publish-project';
@@ -157,6 +159,14 @@ test.each([
 test.each<[string, ProjectOptions]>([
   ['a blank title', { title: '   ' }],
   ['a title of 81 characters', { title: 'a'.repeat(81) }],
+  ['notes of 2,001 characters', { notes: 'a'.repeat(2001) }],
+  ['21 preferred brands', { preferredBrands: range(21).map(String) }],
+  [
+    '21 media items',
+    { media: range(21).map((index) => buildMediaItem('designer', 'project', `photo-${index}`)) },
+  ],
+  ['a budget over ₩100,000,000,000', { budgetMax: 100_000_000_001 }],
+  ['a quantity over 100,000', { quantityRequirements: buildTileRequirements(100_001) }],
   ['no region', { region: null }],
   ['no category', { categories: [] }],
   ['no media', { media: [] }],

@@ -132,6 +132,14 @@ test('a withdrawal that races a view refunds only if it wins', async () => {
   ]).toContainEqual([outcome, status, await getWalletBalance(server, proposal.rep.id)]);
 });
 
+test('a withdrawal that races a cancellation is refunded once', async () => {
+  const proposal = await createProposal(server);
+
+  await Promise.all([applyClosure(server, proposal.project, 'cancelled'), withdrawAsRep(proposal)]);
+
+  expect(await getWalletBalance(server, proposal.rep.id)).toBe(100);
+});
+
 test('a withdrawal that races the refunds of a cancellation is refunded once', async () => {
   const proposal = await createProposal(server);
   await closeAsDesigner(proposal.project, 'cancelled');

@@ -4,7 +4,7 @@ import type { CallableInput } from '@/domain/callables';
 import { purgeExpiredData } from '@/functions/src/maintenance/purge-expired-data';
 import { createReport } from '@/functions/src/reports/create-report';
 import { createAccount, createDesigner, createRep } from '@/tests/support/server/accounts';
-import { setRepBlocked } from '@/tests/support/server/arrangements';
+import { advanceToNextMorning, setRepBlocked } from '@/tests/support/server/arrangements';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import { createProposal, type TestProposal } from '@/tests/support/server/marketplace';
 import { getAllReports } from '@/tests/support/server/queries';
@@ -81,6 +81,7 @@ test('a retry files and mails one report', async () => {
 });
 
 test('the 21st report of a day is refused', async () => {
+  advanceToNextMorning(server);
   for (const index of range(20))
     await proposal.designer.call(createReport, buildReport({ details: String(index) }));
 

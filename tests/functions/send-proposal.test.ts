@@ -1,13 +1,20 @@
+import { range } from 'es-toolkit';
+
 import { getErrorCode } from '@/domain/errors';
+import type { ProposalContent } from '@/domain/proposal';
 import { sendProposal } from '@/functions/src/proposals/send-proposal';
 import { createRep, type RepOptions } from '@/tests/support/server/accounts';
-import { applyClosure, createProposalWithStatus, setRepBlocked } from '@/tests/support/server/arrangements';
+import {
+  advanceClockTo,
+  applyClosure,
+  createProposalWithStatus,
+  setRepBlocked,
+} from '@/tests/support/server/arrangements';
 import {
   buildProposalInput,
   createOpenProject,
   createProjectAndRep,
   createProposal,
-  getDateFromToday,
   saveSettings,
 } from '@/tests/support/server/marketplace';
 import {
@@ -172,20 +179,36 @@ test('a fourth proposal is refused although the first three are withdrawn', asyn
   await expect(createProposal(server, { project, rep })).rejects.toHaveProperty('code', 'limit');
 });
 
-test.each(['deliveryDate', 'validUntil'])('a past %s is refused', async (field) => {
-  const request = createProposal(server, { [field]: getDateFromToday(-1) });
+describe('at 00:30 on 2 March in Korea, when it is still 1 March in UTC', () => {
+  beforeEach(() => advanceClockTo(server, '2099-03-02T00:30:00+09:00'));
 
-  await expect(request).rejects.toHaveProperty('code', 'invalid-input');
-});
+  test.each(['deliveryDate', 'validUntil'])('a %s of 1 March is refused', async (field) => {
+    const request = createProposal(server, { deliveryDate: '2099-03-09', [field]: '2099-03-01' });
 
-test('delivery on the current day in Korea is accepted', async () => {
-  const proposal = await createProposal(server, { deliveryDate: getDateFromToday(0) });
+    await expect(request).rejects.toHaveProperty('code', 'invalid-input');
+  });
 
-  expect(await getProposal(server, proposal.id)).toMatchObject({ status: 'sent' });
+  test('delivery on 2 March is accepted', async () => {
+    const proposal = await createProposal(server, { deliveryDate: '2099-03-02' });
+
+    expect(await getProposal(server, proposal.id)).toMatchObject({ status: 'sent' });
+  });
 });
 
 test.each([0, -1, 10.5, 1_000_000_001])('the unit price %d is refused', async (unitPrice) => {
   await expect(createProposal(server, { unitPrice })).rejects.toHaveProperty('code', 'invalid-input');
+});
+
+test.each<[string, Partial<ProposalContent>]>([
+  ['a product name of 81 characters', { productName: 'a'.repeat(81) }],
+  ['a spec of 501 characters', { spec: 'a'.repeat(501) }],
+  ['delivery terms of 501 characters', { deliveryTerms: 'a'.repeat(501) }],
+  ['a message of 2,001 characters', { message: 'a'.repeat(2001) }],
+  ['21 options', { options: range(21).map(String) }],
+  ['11 images', { imagePaths: range(11).map((index) => `users/rep/proposals/proposal/${index}.jpg`) }],
+  ['a delivery fee over ₩1,000,000,000', { deliveryFee: 1_000_000_001 }],
+])('a proposal with %s is refused', async (_title, content) => {
+  await expect(createProposal(server, content)).rejects.toHaveProperty('code', 'invalid-input');
 });
 
 test('a cost that has changed is refused', async () => {

@@ -125,14 +125,14 @@ describe('requestSignInLink', () => {
   );
 
   describe('when SMTP is down', () => {
-    function failMail(email: string) {
+    function simulateSmtpOutage(email: string) {
       jest.spyOn(server.bindings.mailer, 'sendMail').mockRejectedValue(new Error(`451 ${email} deferred`));
       return captureErrorLogs();
     }
 
     test('refuses with mail-failed, without using up the hourly limit', async () => {
       const email = createEmail();
-      failMail(email);
+      simulateSmtpOutage(email);
       await requestFiveLinks(email);
 
       await expect(requestLink(email)).rejects.toMatchObject({ code: 'mail-failed' });
@@ -140,7 +140,7 @@ describe('requestSignInLink', () => {
 
     test('logs the failure without the address', async () => {
       const email = createEmail();
-      const logs = failMail(email);
+      const logs = simulateSmtpOutage(email);
 
       await requestLink(email).catch(getErrorCode);
 

@@ -10,6 +10,7 @@ let designer: TestAccount;
 beforeEach(async () => {
   designer = await createDesigner(server);
 });
+afterEach(() => jest.restoreAllMocks());
 
 async function suspendAccount(userId: string) {
   await server.firestore.doc(`suspensions/${userId}`).set({ reason: 'spam' });
@@ -39,6 +40,24 @@ test('a repeated event keeps the account suspended', async () => {
   await applySuspension(server, designer.id);
 
   expect(await server.auth.getUser(designer.id)).toMatchObject({ disabled: true });
+});
+
+test('a suspension that stopped after disabling the Auth user ends the login when it is rerun', async () => {
+  jest.spyOn(server.auth, 'revokeRefreshTokens').mockRejectedValueOnce(new Error('Auth is down.'));
+  await expect(suspendAccount(designer.id)).rejects.toThrow('Auth is down.');
+
+  await applySuspension(server, designer.id);
+
+  await expect(createOpenProject(server, { designer })).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('the event of a suspension that arrives after its deletion leaves the Auth user enabled', async () => {
+  await suspendAccount(designer.id);
+  await restoreAccount(designer.id);
+
+  await applySuspension(server, designer.id);
+
+  expect(await server.auth.getUser(designer.id)).toMatchObject({ disabled: false });
 });
 
 test('deleting the suspension enables the Auth user', async () => {

@@ -13,6 +13,7 @@ import { settleRecharge } from '@/functions/src/wallet/settle-recharge';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
 import {
   applyBlock,
+  applyDeletion,
   closeAsDesigner,
   editAsDesigner,
   setLike,
@@ -25,7 +26,7 @@ import {
   saveSettings,
   type TestProposal,
 } from '@/tests/support/server/marketplace';
-import { getProposal } from '@/tests/support/server/queries';
+import { getInboxEntries, getInboxEvents, getProposal, getUser } from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
 const RETRY_DELAY_MS = 60_000;
@@ -220,6 +221,35 @@ describe('triggers that run out of order', () => {
     const expectedOutcome = await runAfterAllChanges(TRIGGERS);
 
     expect(await runAfterAllChanges(TRIGGERS.toReversed())).toEqual(expectedOutcome);
+  });
+
+  test.each(['designer', 'rep'] as const)(
+    'give a purged %s no profile, inbox entry or push',
+    async (role) => {
+      const server = createTestServer();
+      const proposal = await arrangeMarketplace(server);
+      await setLike(proposal, true);
+      await proposal.rep.call(requestRecharge, { requestId: 'request', packageId: 'starter' });
+      await applyDeletion(server, proposal[role]);
+
+      for (const trigger of TRIGGERS) await trigger(server);
+
+      expect({
+        profile: await getUser(server, role),
+        inbox: await getInboxEvents(server, role),
+        pushes: server.sentPushes.filter(({ data }) => data.userId === role),
+      }).toEqual({ profile: null, inbox: [], pushes: [] });
+    },
+  );
+
+  test("do not put a purged rep's name back into the designer's inbox", async () => {
+    const server = createTestServer();
+    const { rep } = await arrangeMarketplace(server);
+    await applyDeletion(server, rep);
+
+    await runProposalTrigger(server);
+
+    expect(JSON.stringify(await getInboxEntries(server, 'designer'))).not.toMatch(/Park Junho|Doldam Tile/);
   });
 
   test('do not hide proposals when the event of a block arrives after its unblock', async () => {

@@ -190,22 +190,26 @@ describe('the owner of a draft', () => {
   });
 });
 
-test("a designer may not take over another designer's draft", async () => {
-  const result = await runAs('otherDesigner', (database) =>
-    database.doc('projects/draft').set(buildDraft({ designerId: 'otherDesigner' })),
-  );
+describe('a designer who does not own a draft', () => {
+  beforeAll(resetDocuments);
 
-  expect(result).toBe('permission-denied');
-});
+  test('may not take over the draft', async () => {
+    const result = await runAs('otherDesigner', (database) =>
+      database.doc('projects/draft').set(buildDraft({ designerId: 'otherDesigner' })),
+    );
 
-test("a designer may not add media to another designer's draft", async () => {
-  const media = buildMedia('draft', 2, {
-    designerId: 'otherDesigner',
-    storagePath: 'users/otherDesigner/projects/draft/file.jpg',
-    thumbnailPath: null,
+    expect(result).toBe('permission-denied');
   });
 
-  expect(await runAs('otherDesigner', (database) => database.doc('media/draft_2').set(media))).toBe(
-    'permission-denied',
-  );
+  test('may not add media to the draft', async () => {
+    const media = buildMedia('draft', 2, {
+      designerId: 'otherDesigner',
+      storagePath: 'users/otherDesigner/projects/draft/file.jpg',
+      thumbnailPath: null,
+    });
+
+    expect(await runAs('otherDesigner', (database) => database.doc('media/draft_2').set(media))).toBe(
+      'permission-denied',
+    );
+  });
 });

@@ -121,9 +121,12 @@ export async function createRecharge(server: TestServer, requester?: TestAccount
   return { rep, entryId };
 }
 
+export function advanceClockTo(server: TestServer, isoTime: string) {
+  server.advanceClock(Date.parse(isoTime) - server.clock.now());
+}
+
 /** Advances the clock to the next 09:00 in Korea, when the daily digest runs. */
 export function advanceToNextMorning(server: TestServer) {
-  const now = server.clock.now();
-  const date = getSeoulDate(now - 9 * HOUR_MS + DAY_MS);
-  server.advanceClock(Date.parse(`${date}T09:00:00+09:00`) - now);
+  const date = getSeoulDate(server.clock.now() - 9 * HOUR_MS + DAY_MS);
+  advanceClockTo(server, `${date}T09:00:00+09:00`);
 }

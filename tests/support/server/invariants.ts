@@ -31,9 +31,12 @@ function checkWallets({ wallets, ledger }: State): Check[] {
     return [
       [
         `wallet ${repId} is the sum of its settled entries`,
-        balance === sumBy(settledEntries, (e) => e.amount),
+        balance === sumBy(settledEntries, ({ amount }) => amount),
       ],
-      [`wallet ${repId} was never negative`, settledEntries.every((e) => (e.balanceAfter ?? -1) >= 0)],
+      [
+        `wallet ${repId} was never negative`,
+        settledEntries.every(({ balanceAfter }) => (balanceAfter ?? -1) >= 0),
+      ],
       [
         `the entries of ${repId} are confirmed exactly when settled`,
         entries.every(({ status, settledAt }) => (status === 'confirmed') === (settledAt !== null)),
@@ -49,7 +52,7 @@ function checkProposals({ users, ledger, proposals, projects, blocks }: State): 
     const isRefunded = proposal.refundedAt !== null;
     const project = projects.find((candidate) => candidate.id === proposal.projectId);
     const isBlocked = blocks.some((block) => block.id === getBlockId(designerId, repId));
-    const havePartiesAccounts = [designerId, repId].every((userId) =>
+    const doBothAccountsExist = [designerId, repId].every((userId) =>
       users.some((user) => user.id === userId),
     );
     return [
@@ -61,7 +64,7 @@ function checkProposals({ users, ledger, proposals, projects, blocks }: State): 
       [`proposal ${id} is refunded if withdrawn`, isRefunded || proposal.status !== 'withdrawn'],
       [
         `proposal ${id} is hidden exactly when blocked`,
-        !havePartiesAccounts || proposal.hiddenByBlock === isBlocked,
+        !doBothAccountsExist || proposal.hiddenByBlock === isBlocked,
       ],
       [`proposal ${id} copies its project's status`, !project || project.status === proposal.projectStatus],
     ];
@@ -69,7 +72,8 @@ function checkProposals({ users, ledger, proposals, projects, blocks }: State): 
 }
 
 function checkProjects({ proposals, quotas, projects, stats, feedIndex }: State): Check[] {
-  return projects.flatMap(({ id, status }): Check[] => {
+  const publishedProjects = projects.filter(({ status }) => status !== 'draft');
+  return publishedProjects.flatMap(({ id, status }): Check[] => {
     const projectProposals = proposals.filter(({ projectId }) => projectId === id);
     const liveProposals = projectProposals.filter(isLiveProposal);
     const acceptedProposals = projectProposals.filter((proposal) => proposal.status === 'accepted');
@@ -78,7 +82,7 @@ function checkProjects({ proposals, quotas, projects, stats, feedIndex }: State)
     return [
       [
         `project ${id} is in the feed exactly when open`,
-        feedIndex.some((e) => e.id === id) === (status === 'open'),
+        feedIndex.some((entry) => entry.id === id) === (status === 'open'),
       ],
       [`project ${id} counts its live proposals`, projectStats?.proposalCount === liveProposals.length],
       [

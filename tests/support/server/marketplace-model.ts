@@ -75,12 +75,12 @@ export class MarketplaceModel {
     );
   }
 
-  acceptProposal(proposal: ModelProposal, confirmsReplacement: boolean): Outcome {
+  acceptProposal(proposal: ModelProposal, isReplacementConfirmed: boolean): Outcome {
     if (proposal.status === 'withdrawn' || this.isHidden(proposal)) return 'proposal-unavailable';
     if (proposal.status === 'accepted') return 'ok';
     if (this.cancelledProjects.has(proposal.projectIndex)) return 'closed';
     const replaced = this.findAcceptedProposal(proposal);
-    if (replaced && !this.isHidden(replaced) && !confirmsReplacement) return 'replacement-required';
+    if (replaced && !this.isHidden(replaced) && !isReplacementConfirmed) return 'replacement-required';
     if (replaced) replaced.status = replaced.isLiked ? 'liked' : 'viewed';
     proposal.status = 'accepted';
     return 'ok';
