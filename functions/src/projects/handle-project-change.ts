@@ -1,5 +1,6 @@
-import { groupBy, maxBy, sumBy } from 'es-toolkit';
+import { groupBy, isEqual, maxBy, sumBy } from 'es-toolkit';
 
+import { getBlockId } from '@/domain/block';
 import { HOUR_MS } from '@/domain/calendar-date';
 import { LIMITS } from '@/domain/limits';
 
@@ -7,13 +8,16 @@ import type { ServerContext } from '../core/context';
 import { readDocuments, readPages, readQuery } from '../core/reads';
 import type { StoredProject, StoredProposal } from '../core/stored-schemas';
 import { notifyUsers, type Notice } from '../notifications/notify-users';
-import { getProjectCopy, hasStaleProjectCopy } from '../proposals/project-copy';
+import { getProjectCopy } from '../proposals/project-copy';
 import { queryProjectProposals } from '../proposals/proposal-queries';
 import { refundCancelledProposal } from '../proposals/refunds';
 import { reconcileProjectStatus } from './project-status';
 import { routeProject } from './route-project';
 
-/** The transaction reads the project, so a slower run cannot write an older copy over a newer one. */
+/**
+ * A blocked rep learns of no edit, only of a closure. The transaction reads the project and the blocks, so a
+ * slower run cannot write an older copy over a newer one, and a block counts before its own trigger has run.
+ */
 async function updateProjectCopies(
   context: ServerContext,
   projectId: string,
@@ -21,11 +25,16 @@ async function updateProjectCopies(
 ): Promise<void> {
   const { collections } = context;
   await context.firestore.runTransaction(async (transaction) => {
-    const [project] = await readDocuments(transaction, [collections.projects.doc(projectId)]);
+    const [project, ...blocks] = await readDocuments(transaction, [
+      collections.projects.doc(projectId),
+      ...proposals.map(({ designerId, repId }) => collections.blocks.doc(getBlockId(designerId, repId))),
+    ]);
     if (project === null) return;
-    for (const proposal of proposals.filter((candidate) => hasStaleProjectCopy(candidate, project))) {
-      transaction.update(collections.proposals.doc(proposal.id), getProjectCopy(project, proposal));
-    }
+    proposals.forEach((proposal, index) => {
+      const copy = blocks[index] ? { projectStatus: project.status } : getProjectCopy(project);
+      const isStale = !isEqual(proposal, { ...proposal, ...copy });
+      if (isStale) transaction.update(collections.proposals.doc(proposal.id), copy);
+    });
   });
 }
 
