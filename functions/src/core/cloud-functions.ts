@@ -9,11 +9,14 @@ import { CodedError, type ErrorCode } from '@/domain/errors';
 
 import type { Callable } from './callable';
 import type { ContextProvider, ServerContext } from './context';
+import { runWithPushRetry } from './push-retry';
 
 /** Deployable functions by their deployed name. */
 export type FunctionDefinitions = Record<string, object>;
 
 const BACKGROUND_OPTIONS = { region: FUNCTIONS_REGION, timeoutSeconds: 540, memory: '512MiB' } as const;
+/** The scheduler's default backoff of 5 s is shorter than the age at which a pending push is sent again. */
+const SCHEDULE_RETRY_OPTIONS = { retryCount: 5, minBackoffSeconds: 60 };
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unauthenticated: 'unauthenticated',
@@ -48,6 +51,10 @@ export interface DocumentChange {
   after: DocumentSnapshot;
 }
 
+export function isCreation({ before }: DocumentChange): boolean {
+  return !before.exists;
+}
+
 /** A field of a created or deleted document counts as changed. */
 export function hasChangedField({ before, after }: DocumentChange, fieldNames: readonly string[]): boolean {
   return fieldNames.some((fieldName) => !isEqual(before.get(fieldName), after.get(fieldName)));
@@ -65,7 +72,8 @@ export function createDocumentTrigger(
 ): object {
   const options = { ...BACKGROUND_OPTIONS, document: `${collectionName}/{documentId}`, retry: true };
   return onDocumentWritten(options, async ({ data }) => {
-    if (data && isRelevant(data)) await handler(getContext(), data.after.id, data);
+    if (!data || !isRelevant(data)) return;
+    await runWithPushRetry(getContext(), (context) => handler(context, data.after.id, data));
   });
 }
 
@@ -75,6 +83,6 @@ export function createScheduledFunction(
   schedule: string,
   handler: (context: ServerContext) => Promise<void>,
 ): object {
-  const options = { ...BACKGROUND_OPTIONS, schedule, timeZone: 'Asia/Seoul', retryCount: 3 };
-  return onSchedule(options, () => handler(getContext()));
+  const options = { ...BACKGROUND_OPTIONS, schedule, timeZone: 'Asia/Seoul', ...SCHEDULE_RETRY_OPTIONS };
+  return onSchedule(options, () => runWithPushRetry(getContext(), handler));
 }
