@@ -12,6 +12,8 @@ export const FUNCTIONS_REGION = 'asia-northeast3';
 
 export const REPORT_REASONS = ['spam', 'inappropriate', 'fraud', 'copyright', 'other'] as const;
 
+/** An id that lets the server read a document one round trip earlier. It never changes the outcome. */
+const prefetchHintSchema = idSchema.optional();
 const languageSchema = z.enum(LANGUAGES);
 const comparedProposalIdsSchema = z.array(idSchema).min(1).max(LIMITS.comparedProposalCount);
 const projectInputSchema = z.strictObject({
@@ -65,6 +67,7 @@ export const CALLABLE_INPUT_SCHEMAS = {
   sendProposal: z.strictObject({
     proposalId: idSchema,
     projectId: idSchema,
+    designerId: prefetchHintSchema,
     expectedCost: z.int().positive(),
     content: proposalContentSchema,
   }),
@@ -73,6 +76,7 @@ export const CALLABLE_INPUT_SCHEMAS = {
   /** `replacedProposalId` is the accepted proposal that the designer agreed to replace. */
   acceptProposal: z.strictObject({
     proposalId: idSchema,
+    projectId: prefetchHintSchema,
     acceptedOption: z.string().max(LIMITS.nameLength).nullable(),
     replacedProposalId: idSchema.nullable(),
   }),

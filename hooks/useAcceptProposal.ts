@@ -20,7 +20,7 @@ export function useAcceptProposal(proposal: Proposal, onAccepted: () => void): A
   const showToast = useToast();
 
   return useAsyncAction(async (choice: AcceptChoice) => {
-    await acceptProposal(firebase, { proposalId: proposal.id, ...choice });
+    await acceptProposal(firebase, { proposalId: proposal.id, projectId: proposal.projectId, ...choice });
     playSuccessHaptic();
     const message =
       proposal.status === 'accepted'

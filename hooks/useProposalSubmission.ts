@@ -13,7 +13,9 @@ import { playSuccessHaptic } from '@/utils/haptics';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 import { useDraftState } from './useDraftState';
 
-export interface ProposalSubmission extends AsyncAction<[fields: ProposalFields, expectedCost: number]> {
+export interface ProposalSubmission extends AsyncAction<
+  [fields: ProposalFields, expectedCost: number, designerId: string]
+> {
   /** Set when the proposal reached the server although this editor got no reply: whether the draft has changed since. */
   earlierSend: 'identical' | 'changed' | null;
   /** Opens that proposal. A draft that has changed since is kept. */
@@ -42,12 +44,14 @@ export function useProposalSubmission(
     await manager.discardDraft(proposalId);
   }
 
-  const action = useAsyncAction(async (fields: ProposalFields, expectedCost: number) => {
+  const action = useAsyncAction(async (fields: ProposalFields, expectedCost: number, designerId: string) => {
     const draft = manager.store.getDraft(proposalId);
     if (!draft) return;
     await manager.recordSubmission(draft);
     const content = { ...fields, imagePaths: getDraftImagePaths(draft) };
-    await sendProposal(firebase, { proposalId, projectId, expectedCost, content }).finally(onSettled);
+    await sendProposal(firebase, { proposalId, projectId, designerId, expectedCost, content }).finally(
+      onSettled,
+    );
     playSuccessHaptic();
     showToast({ tone: 'success', message: t('proposalEditor.sent') });
     await finishDraft();

@@ -124,7 +124,7 @@ export function ProposalEditor({
           sendCost={sendCost}
           hint={hint}
           isSending={submission.isPending}
-          onConfirm={() => submission.run(confirmedFields, sendCost.cost)}
+          onConfirm={() => submission.run(confirmedFields, sendCost.cost, project.designerId)}
           onClose={() => setConfirmedFields(null)}
         />
       )}

@@ -6,11 +6,9 @@ import { FUNCTIONS_REGION } from '@/domain/callables';
 /** A bare callable that runs one transaction with one write. The benchmarks compare every callable with it. */
 export function createBaselineCallable(firestore: Firestore): object {
   return onCall({ region: FUNCTIONS_REGION }, () =>
-    firestore.runTransaction(async (transaction) => {
-      // Without a read, the SDK sends a plain commit and opens no transaction.
-      const { ref } = await transaction.get(firestore.doc('devBaseline/last'));
-      transaction.set(ref, { calledAt: Date.now() });
-      return null;
+    firestore.runTransaction((transaction) => {
+      transaction.set(firestore.doc('devBaseline/last'), { calledAt: Date.now() });
+      return Promise.resolve(null);
     }),
   );
 }

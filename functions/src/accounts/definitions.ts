@@ -5,6 +5,7 @@ import { FUNCTIONS_REGION } from '@/domain/callables';
 import {
   createCallableFunctions,
   createDocumentTrigger,
+  isCreation,
   type DocumentChange,
   type FunctionDefinitions,
 } from '../core/cloud-functions';
@@ -15,12 +16,6 @@ import { renderSignInPage, SIGN_IN_PAGE_HEADERS } from './open-sign-in-link';
 import { purgeAccount } from './purge-account';
 import { redeemLink } from './redeem-link';
 import { requestSignInLink } from './request-sign-in-link';
-
-// Both triggers may write to their own document, so neither runs on an update.
-
-function isCreation({ before }: DocumentChange): boolean {
-  return !before.exists;
-}
 
 function isCreationOrDeletion({ before, after }: DocumentChange): boolean {
   return before.exists !== after.exists;
@@ -33,6 +28,7 @@ export function defineAccountFunctions(getContext: ContextProvider): FunctionDef
       const { status, html } = renderSignInPage(getContext().bindings.config, request.query);
       response.status(status).set(SIGN_IN_PAGE_HEADERS).send(html);
     }),
+    // Both triggers may write to their own document, so neither runs on an update.
     purgeAccount: createDocumentTrigger(getContext, ACCOUNT_DELETIONS, purgeAccount, isCreation),
     applySuspension: createDocumentTrigger(getContext, SUSPENSIONS, applySuspension, isCreationOrDeletion),
   };

@@ -2,9 +2,9 @@ import * as z from 'zod';
 
 import { LANGUAGES } from '@/domain/catalog';
 import { LIMITS } from '@/domain/limits';
-import { createI18n } from '@/locales/create-i18n';
 
 import type { ServerConfig } from '../bindings';
+import { getTranslator } from '../core/translations';
 import { renderCard } from './render-card';
 import { codeTextSchema } from './sign-in-codes';
 
@@ -23,7 +23,7 @@ const querySchema = z.object({
 /** The page that the mailed link shows. It never reads or spends the code, since mail scanners fetch links. */
 export function renderSignInPage(config: ServerConfig, query: unknown): { status: number; html: string } {
   const { code, lang: language } = querySchema.parse(query);
-  const { t } = createI18n(language);
+  const t = getTranslator(language);
   const otherLanguage = language === 'ko' ? 'en' : 'ko';
   const page = code === null ? 'invalidLinkPage' : 'signInPage';
   const codeQuery = code === null ? '' : `?code=${code}`;

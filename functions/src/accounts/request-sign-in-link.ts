@@ -2,20 +2,20 @@ import { HOUR_MS } from '@/domain/calendar-date';
 import type { Language } from '@/domain/catalog';
 import { CodedError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
-import { createI18n } from '@/locales/create-i18n';
 
 import type { Mail } from '../bindings';
 import { defineCallable } from '../core/callable';
 import { hashText } from '../core/hash-text';
 import { logFailure } from '../core/log-failure';
 import { readQuery } from '../core/reads';
+import { getTranslator } from '../core/translations';
 import { renderCard } from './render-card';
 import { createSignInCode, getSignInCodes } from './sign-in-codes';
 
 const MINUTE_MS = 60_000;
 
 function buildSignInMail(email: string, language: Language, url: string): Mail {
-  const { t } = createI18n(language);
+  const t = getTranslator(language);
   const heading = t('mail.signInLink.heading');
   const body = t('mail.signInLink.body', { minutes: LIMITS.signInLinkMinutes });
   const footnote = t('mail.signInLink.footnote');

@@ -1,20 +1,21 @@
 import { getBlockId } from '@/domain/block';
 import { CodedError } from '@/domain/errors';
 
-import { assertAccountActive, defineCallable } from '../core/callable';
-import { countDocuments, readDocuments } from '../core/reads';
+import { countDocuments } from '../core/reads';
+import { defineTransactionCallable } from '../core/transaction-callable';
 import { queryProposalsBetween } from '../proposals/proposal-queries';
 
 /** Creates or deletes the block. `handleBlockChange` then hides or shows the rep's proposals. */
-export const setBlock = defineCallable(
-  'setBlock',
-  'designer',
-  async (context, { repId, isBlocked }, caller) => {
-    const { users, blocks } = context.collections;
+export const setBlock = defineTransactionCallable('setBlock', 'designer', {
+  getReferences: ({ collections }, { repId }, designerId) => [
+    collections.users.doc(repId),
+    collections.blocks.doc(getBlockId(designerId, repId)),
+  ],
+  async execute(context, { transaction, input: { repId, isBlocked }, caller }, [rep, block]) {
     const designerId = caller.userId;
-    const blockId = getBlockId(designerId, repId);
+    const blockReference = context.collections.blocks.doc(getBlockId(designerId, repId));
     if (!isBlocked) {
-      await blocks.doc(blockId).delete();
+      transaction.delete(blockReference);
       return null;
     }
 
@@ -22,25 +23,17 @@ export const setBlock = defineCallable(
     if ((await countDocuments(queryProposalsBetween(context, designerId, repId).limit(1))) === 0) {
       throw new CodedError('not-found', `Designer ${designerId} has no proposal from rep ${repId}.`);
     }
-    return context.firestore.runTransaction(async (transaction) => {
-      const [designer, rep, block] = await readDocuments(transaction, [
-        users.doc(designerId),
-        users.doc(repId),
-        blocks.doc(blockId),
-      ]);
-      assertAccountActive(designer);
-      if (rep?.deletionRequestedAt !== null) throw new CodedError('not-found', `Rep ${repId} is deleted.`);
-      if (block !== null) return null;
+    if (rep?.deletionRequestedAt !== null) throw new CodedError('not-found', `Rep ${repId} is deleted.`);
+    if (block !== null) return null;
 
-      transaction.create(blocks.doc(blockId), {
-        id: blockId,
-        designerId,
-        repId,
-        repName: rep.displayName,
-        repCompany: rep.company,
-        createdAt: context.clock.now(),
-      });
-      return null;
+    transaction.create(blockReference, {
+      id: blockReference.id,
+      designerId,
+      repId,
+      repName: rep.displayName,
+      repCompany: rep.company,
+      createdAt: context.clock.now(),
     });
+    return null;
   },
-);
+});

@@ -1,4 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import {
@@ -12,7 +11,7 @@ import { CodedError } from '@/domain/errors';
 import { isSessionValid, type User } from '@/domain/user';
 
 import type { ServerContext } from './context';
-import { readDocument, readDocuments, type Documents, type References } from './reads';
+import { readDocument } from './reads';
 
 /** The claims of a verified ID token. */
 export interface Login {
@@ -42,11 +41,11 @@ export type Callable<Name extends CallableName> = ((
   request: CallableRequest,
 ) => Promise<CallableOutput<Name>>) & { callableName: Name };
 
-function assertSignedIn(login: Login | null): asserts login is Login {
+export function assertSignedIn(login: Login | null): asserts login is Login {
   if (login === null) throw new CodedError('unauthenticated', 'The request has no ID token.');
 }
 
-function assertAccess(login: Login, user: User | null, access: Exclude<Access, 'public'>): void {
+export function assertAccess(login: Login, user: User | null, access: Exclude<Access, 'public'>): void {
   if (user !== null && !isSessionValid(user, login.authTimeSeconds)) {
     throw new CodedError('unauthenticated', `The session of user ${login.userId} has ended.`);
   }
@@ -57,7 +56,7 @@ function assertAccess(login: Login, user: User | null, access: Exclude<Access, '
   }
 }
 
-async function authorizeCaller(
+export async function authorizeCaller(
   context: ServerContext,
   login: Login | null,
   access: Access,
@@ -69,7 +68,7 @@ async function authorizeCaller(
   return { ...login, user };
 }
 
-function parseInput<Name extends CallableName>(name: Name, data: unknown): CallableInput<Name> {
+export function parseInput<Name extends CallableName>(name: Name, data: unknown): CallableInput<Name> {
   const result = CALLABLE_INPUT_SCHEMAS[name].safeParse(data);
   if (!result.success) throw new CodedError('invalid-input', z.prettifyError(result.error));
   return result.data as CallableInput<Name>;
@@ -93,53 +92,4 @@ export function defineCallable<Name extends CallableName, RequiredAccess extends
     return handler(context, parseInput(name, data), caller as CallerByAccess[RequiredAccess]);
   }
   return Object.assign(handleRequest, { callableName: name });
-}
-
-interface TransactionSteps<Name extends CallableName, Models extends readonly unknown[]> {
-  /** The documents that `execute` needs first. They are read in one round trip with the caller's profile. */
-  getReferences: (context: ServerContext, input: CallableInput<Name>, userId: string) => References<Models>;
-  execute: (
-    context: ServerContext,
-    request: { transaction: Transaction; input: CallableInput<Name>; caller: Caller },
-    documents: Documents<Models>,
-  ) => CallableOutput<Name> | Promise<CallableOutput<Name>>;
-}
-
-/**
- * As `defineCallable`, for a callable that is one transaction. The profile is checked inside it, which saves
- * a round trip, and no write can follow the deletion of the caller's account.
- */
-export function defineTransactionCallable<Name extends CallableName, Models extends readonly unknown[]>(
-  name: Name,
-  role: Role,
-  { getReferences, execute }: TransactionSteps<Name, Models>,
-): Callable<Name> {
-  async function handleRequest(
-    context: ServerContext,
-    { login, data }: CallableRequest,
-  ): Promise<CallableOutput<Name>> {
-    assertSignedIn(login);
-    const input = parseInput(name, data);
-    const runSteps = async (transaction: Transaction): Promise<CallableOutput<Name>> => {
-      const references = [
-        context.collections.users.doc(login.userId),
-        ...getReferences(context, input, login.userId),
-      ];
-      const [profile, ...documents] = await readDocuments<unknown[]>(transaction, references);
-      const user = profile as User | null;
-      assertAccess(login, user, role);
-      const caller = { ...login, user } as Caller;
-      return execute(context, { transaction, input, caller }, documents as Documents<Models>);
-    };
-    // One caller's concurrent transactions lock the same documents, and can abort each other until all give up.
-    return context.callerMutex.runExclusive(login.userId, () => context.firestore.runTransaction(runSteps));
-  }
-  return Object.assign(handleRequest, { callableName: name });
-}
-
-/** Repeats the deletion check on a profile read in a transaction, so that no write outruns an account purge. */
-export function assertAccountActive(user: User | null): asserts user is User {
-  if (user?.deletionRequestedAt !== null) {
-    throw new CodedError('unauthenticated', 'The account of the caller is deleted.');
-  }
 }

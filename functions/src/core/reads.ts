@@ -1,7 +1,9 @@
+import DataLoader from 'dataloader';
+import { once } from 'es-toolkit';
 import type {
   DocumentData,
   DocumentReference,
-  Firestore,
+  DocumentSnapshot,
   Query,
   QueryDocumentSnapshot,
   Transaction,
@@ -22,9 +24,24 @@ export type References<Models extends readonly unknown[]> = readonly [
 ];
 export type Documents<Models extends readonly unknown[]> = { [Index in keyof Models]: Models[Index] | null };
 
+/** `Firestore`, a `Transaction`, or a batching reader of either. */
+export interface DocumentReader {
+  getAll: (...references: DocumentReference[]) => Promise<Pick<DocumentSnapshot, 'data'>[]>;
+}
+
+/** Reads and parses each document once, and joins the reads that start in the same tick into one round trip. */
+export function createBatchingReader(source: DocumentReader): DocumentReader {
+  const loader = new DataLoader(
+    async (references: readonly DocumentReference[]) =>
+      (await source.getAll(...references)).map((snapshot) => ({ data: once(() => snapshot.data()) })),
+    { cacheKeyFn: ({ path }) => path },
+  );
+  return { getAll: (...references) => Promise.all(references.map((reference) => loader.load(reference))) };
+}
+
 /** Reads documents of any collections in one round trip. A missing document gives `null`. */
 export async function readDocuments<Models extends readonly unknown[]>(
-  reader: Firestore | Transaction,
+  reader: DocumentReader,
   references: References<Models>,
 ): Promise<Documents<Models>> {
   const untypedReferences = references as readonly unknown[] as DocumentReference[];

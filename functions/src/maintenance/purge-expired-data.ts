@@ -10,7 +10,8 @@ import type { ServerContext } from '../core/context';
 import { logFailure } from '../core/log-failure';
 import { getRateLimitCollection } from '../core/rate-limits';
 import { readQuery } from '../core/reads';
-import { getReports, mailReport } from '../reports/reports';
+import { mailReport } from '../reports/mail-report';
+import { getReports } from '../reports/reports';
 import { settleRecharge } from '../wallet/settle-recharge';
 import { removeAbandonedUploads } from './remove-abandoned-uploads';
 
@@ -21,12 +22,13 @@ async function deleteExpiredDocuments(context: ServerContext): Promise<void> {
   await deleteMatches(getRateLimitCollection(context).where('expiresAt', '<', Timestamp.fromMillis(now)));
 }
 
+// Cloud Functions retries a trigger for a day at most, and an SMTP outage can last longer.
+
 async function mailPendingReports(context: ServerContext): Promise<void> {
   const reports = await readQuery(getReports(context).where('operatorMailedAt', '==', null));
-  for (const report of reports) await mailReport(context, report);
+  for (const { id } of reports) await mailReport(context, id);
 }
 
-/** Cloud Functions retries `settleRecharge` for a day at most, and an SMTP outage can last longer. */
 async function mailPendingRecharges(context: ServerContext): Promise<void> {
   const entries = await readQuery(context.collections.ledger.where('status', '==', 'pending'));
   for (const { id, operatorMailedAt } of entries) {

@@ -1,7 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { createI18n } from '@/locales/create-i18n';
 import { formatNotificationText } from '@/locales/notification-text';
 
 import type { PushMessage } from '../bindings';
@@ -9,6 +8,7 @@ import type { ServerContext } from '../core/context';
 import { logFailure } from '../core/log-failure';
 import { readQuery } from '../core/reads';
 import type { StoredInboxEntry } from '../core/stored-schemas';
+import { getTranslator } from '../core/translations';
 import { NO_PUSH_REGISTRATION } from '../profiles/register-push-token';
 import { getRecipientCollection, type Recipient } from './recipients';
 
@@ -22,12 +22,10 @@ interface PushReceipt {
   deadTokens: string[];
 }
 
-const getI18n = memoize(createI18n);
-
 function buildPushMessages(deliveries: readonly Delivery[]): PushMessage[] {
   // Thousands of reps get the same text.
   const formatText = memoize(
-    ({ entry, recipient }: Delivery) => formatNotificationText(getI18n(recipient.language).t, entry),
+    ({ entry, recipient }: Delivery) => formatNotificationText(getTranslator(recipient.language), entry),
     {
       getCacheKey: ({ entry, recipient }) =>
         JSON.stringify([recipient.language, entry.event, entry.textParameters]),

@@ -1,6 +1,6 @@
 import { CodedError } from '@/domain/errors';
 
-import { defineTransactionCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/transaction-callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy } from '../core/ownership';
 import { readDocuments } from '../core/reads';

@@ -1,17 +1,16 @@
-import { isEqual, pick, range } from 'es-toolkit';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { isEqual, pick } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { listFilePaths } from '@/domain/attachment';
 import type { CallableInput } from '@/domain/callables';
 import { containsContactDetails } from '@/domain/contact-details';
-import { LIMITS } from '@/domain/limits';
-import { getMediaId, summarizeMedia, type MediaItem, type ProjectMedia } from '@/domain/media';
+import { getMediaId, summarizeMedia, type ProjectMedia } from '@/domain/media';
 import { draftContentSchema, type ProjectContent } from '@/domain/project';
 import { getProjectPrefix } from '@/domain/storage-paths';
 
 import type { ServerContext } from '../core/context';
 import { logFailure } from '../core/log-failure';
 import { assertPathsUnderPrefix } from '../core/ownership';
-import { readDocuments } from '../core/reads';
 import type { StoredProject } from '../core/stored-schemas';
 
 /** What `publishProject` and `updateProject` store. */
@@ -22,22 +21,12 @@ export interface ProjectRevision {
   media: ProjectMedia[];
 }
 
-function getMediaPaths(media: readonly MediaItem[]): string[] {
-  return media.flatMap((item) => [item.storagePath, item.thumbnailPath]).filter((path) => path !== null);
-}
-
-function getMediaReferences(context: ServerContext, projectId: string): DocumentReference<ProjectMedia>[] {
-  return range(LIMITS.projectMediaCount).map((order) =>
-    context.collections.media.doc(getMediaId(projectId, order)),
-  );
-}
-
 /** Refuses paths of another project, and drops what reps must not see or cannot quote for. */
 export function buildRevision(
   { projectId, content, media }: CallableInput<'publishProject'>,
   designerId: string,
 ): ProjectRevision {
-  assertPathsUnderPrefix(getMediaPaths(media), getProjectPrefix(designerId, projectId));
+  assertPathsUnderPrefix(media.flatMap(listFilePaths), getProjectPrefix(designerId, projectId));
   return {
     projectId,
     designerId,
@@ -51,15 +40,6 @@ export function buildRevision(
       order,
     })),
   };
-}
-
-export async function readProjectMedia(
-  context: ServerContext,
-  transaction: Transaction,
-  projectId: string,
-): Promise<ProjectMedia[]> {
-  const media = await readDocuments(transaction, getMediaReferences(context, projectId));
-  return media.filter((item) => item !== null);
 }
 
 export function isStoredRevision(
@@ -114,9 +94,9 @@ export async function removeDroppedFiles(
   { projectId, designerId, media }: ProjectRevision,
   previousMedia: readonly ProjectMedia[],
 ): Promise<void> {
-  const keptPaths = getMediaPaths(media);
+  const keptPaths = media.flatMap(listFilePaths);
   const ownPreviousMedia = previousMedia.filter((item) => item.designerId === designerId);
-  const droppedPaths = getMediaPaths(ownPreviousMedia).filter((path) => !keptPaths.includes(path));
+  const droppedPaths = ownPreviousMedia.flatMap(listFilePaths).filter((path) => !keptPaths.includes(path));
   if (droppedPaths.length === 0) return;
   try {
     await context.bindings.objectStorage.removeObjects(droppedPaths);

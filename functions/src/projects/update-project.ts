@@ -1,23 +1,18 @@
-import { difference } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Category } from '@/domain/catalog';
 import { CodedError } from '@/domain/errors';
 import { isLiveProposal } from '@/domain/proposal';
 
-import { defineCallable } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy } from '../core/ownership';
-import { readDocuments, readQuery } from '../core/reads';
+import { readQuery } from '../core/reads';
 import type { StoredProject } from '../core/stored-schemas';
+import { defineTransactionCallable } from '../core/transaction-callable';
 import { queryProjectProposals } from '../proposals/proposal-queries';
-import {
-  buildRevision,
-  isStoredRevision,
-  readProjectMedia,
-  removeDroppedFiles,
-  writeRevision,
-} from './project-writes';
+import { getMediaReferences } from './project-media';
+import { buildRevision, isStoredRevision, removeDroppedFiles, writeRevision } from './project-writes';
 
 async function assertCategoriesRemovable(
   context: ServerContext,
@@ -33,30 +28,25 @@ async function assertCategoriesRemovable(
   }
 }
 
-export const updateProject = defineCallable('updateProject', 'designer', async (context, input, caller) => {
-  const { projectId } = input;
-  const revision = buildRevision(input, caller.userId);
-
-  const previousMedia = await context.firestore.runTransaction(async (transaction) => {
-    const [[project], storedMedia] = await Promise.all([
-      readDocuments(transaction, [context.collections.projects.doc(projectId)]),
-      readProjectMedia(context, transaction, projectId),
-    ]);
+export const updateProject = defineTransactionCallable('updateProject', 'designer', {
+  getReferences: (context, { projectId }) => [
+    context.collections.projects.doc(projectId),
+    ...getMediaReferences(context, projectId),
+  ],
+  async execute(context, { transaction, input, caller, afterCommit }, [project, ...mediaDocuments]) {
+    const revision = buildRevision(input, caller.userId);
+    const storedMedia = compact(mediaDocuments);
     assertOwnedBy(project, 'designerId', caller.userId);
     const { publishedAt, status } = project;
-    if (publishedAt === null) throw new CodedError('not-found', `Project ${projectId} is not published.`);
-    if (status !== 'open') throw new CodedError('closed', `Project ${projectId} is ${status}.`);
-    if (isStoredRevision(revision, project, storedMedia)) return storedMedia;
+    if (publishedAt === null) throw new CodedError('not-found', `Project ${project.id} is not published.`);
+    if (status !== 'open') throw new CodedError('closed', `Project ${project.id} is ${status}.`);
+    if (isStoredRevision(revision, project, storedMedia)) return null;
 
     const removedCategories = difference(project.categories, revision.content.categories);
     await assertCategoriesRemovable(context, transaction, project, removedCategories);
-    writeRevision(context, transaction, revision, storedMedia, {
-      publishedAt,
-      editedAt: context.clock.now(),
-    });
-    return storedMedia;
-  });
-
-  await removeDroppedFiles(context, revision, previousMedia);
-  return null;
+    const times = { publishedAt, editedAt: context.clock.now() };
+    writeRevision(context, transaction, revision, storedMedia, times);
+    afterCommit(() => removeDroppedFiles(context, revision, storedMedia));
+    return null;
+  },
 });

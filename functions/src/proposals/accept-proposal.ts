@@ -1,8 +1,8 @@
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { CodedError } from '@/domain/errors';
 
-import { defineTransactionCallable } from '../core/callable';
+import { defineTransactionCallable, type TransactionRequest } from '../core/transaction-callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy } from '../core/ownership';
 import { readDocuments } from '../core/reads';
@@ -11,14 +11,13 @@ import { assertProposalLive } from './review-proposal';
 /** Returns a proposal to liked or viewed. The designer must have confirmed it, unless a block hides it. */
 async function revokeAcceptance(
   context: ServerContext,
-  transaction: Transaction,
+  { transaction, reader, input }: TransactionRequest<'acceptProposal'>,
   proposalId: string,
-  confirmedProposalId: string | null,
 ): Promise<void> {
   const reference = context.collections.proposals.doc(proposalId);
-  const [proposal] = await readDocuments(transaction, [reference]);
+  const [proposal] = await readDocuments(reader, [reference]);
   if (proposal === null) return;
-  if (!proposal.hiddenByBlock && proposalId !== confirmedProposalId) {
+  if (!proposal.hiddenByBlock && proposalId !== input.replacedProposalId) {
     throw new CodedError(
       'replacement-required',
       `Proposal ${proposalId} is accepted for ${proposal.category}.`,
@@ -35,9 +34,14 @@ async function revokeAcceptance(
 /** Accepts a proposal in place of its category's accepted one. Accepting it again changes only its option. */
 export const acceptProposal = defineTransactionCallable('acceptProposal', 'designer', {
   getReferences: ({ collections }, { proposalId }) => [collections.proposals.doc(proposalId)],
-  async execute(context, { transaction, input, caller }, [proposal]) {
+  getPrefetchReferences: ({ collections }, { projectId, replacedProposalId }) => [
+    ...(projectId ? [collections.projects.doc(projectId), collections.projectStats.doc(projectId)] : []),
+    ...(replacedProposalId ? [collections.proposals.doc(replacedProposalId)] : []),
+  ],
+  async execute(context, request, [proposal]) {
+    const { transaction, reader, input, caller } = request;
     const { proposals, projects, projectStats } = context.collections;
-    const { proposalId, acceptedOption, replacedProposalId } = input;
+    const { proposalId, acceptedOption } = input;
     assertOwnedBy(proposal, 'designerId', caller.userId);
     assertProposalLive(proposal);
     if (acceptedOption !== null && !proposal.options.includes(acceptedOption)) {
@@ -49,7 +53,7 @@ export const acceptProposal = defineTransactionCallable('acceptProposal', 'desig
     }
 
     const { projectId, category } = proposal;
-    const [project, stats] = await readDocuments(transaction, [
+    const [project, stats] = await readDocuments(reader, [
       projects.doc(projectId),
       projectStats.doc(projectId),
     ]);
@@ -60,8 +64,7 @@ export const acceptProposal = defineTransactionCallable('acceptProposal', 'desig
       throw new CodedError('category-unavailable', `Project ${projectId} has no category ${category}.`);
     }
     const previousId = stats.acceptedProposalIds[category];
-    if (previousId !== undefined)
-      await revokeAcceptance(context, transaction, previousId, replacedProposalId);
+    if (previousId !== undefined) await revokeAcceptance(context, request, previousId);
 
     const now = context.clock.now();
     transaction.update(projectStats.doc(projectId), {

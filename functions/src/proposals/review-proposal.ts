@@ -4,7 +4,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { CodedError } from '@/domain/errors';
 import { isLiveProposal, type Proposal } from '@/domain/proposal';
 
-import { defineTransactionCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/transaction-callable';
 import { assertOwnedBy } from '../core/ownership';
 
 export function assertProposalLive(proposal: Proposal): void {

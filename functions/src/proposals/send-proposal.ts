@@ -1,5 +1,4 @@
 import { isEqual, pick } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { getBlockId } from '@/domain/block';
 import { getSeoulDate } from '@/domain/calendar-date';
@@ -10,13 +9,14 @@ import { getRequirement, type Project } from '@/domain/project';
 import { proposalContentSchema, type Proposal, type ProposalContent } from '@/domain/proposal';
 import { getProposalPrefix } from '@/domain/storage-paths';
 
-import { defineTransactionCallable, type Caller } from '../core/callable';
+import type { Caller } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy, assertPathsUnderPrefix } from '../core/ownership';
 import { sharesCategory } from '../core/project-visibility';
-import { readDocuments } from '../core/reads';
+import { readDocuments, type DocumentReader } from '../core/reads';
 import { DEFAULT_SETTINGS, getSettingsReference } from '../core/settings';
 import type { StoredProposal } from '../core/stored-schemas';
+import { defineTransactionCallable } from '../core/transaction-callable';
 import { buildLedgerEntry, postLedgerEntry } from '../wallet/post-ledger-entry';
 import { getProjectCopy } from './project-copy';
 
@@ -43,12 +43,12 @@ function assertDatesNotPast(content: ProposalContent, now: number): void {
 /** Repeats the rule by which a rep reads a project. */
 async function assertProjectOpenToRep(
   context: ServerContext,
-  transaction: Transaction,
+  reader: DocumentReader,
   project: Project,
   { user }: Caller,
 ): Promise<void> {
   const blockReference = context.collections.blocks.doc(getBlockId(project.designerId, user.id));
-  const [block] = await readDocuments(transaction, [blockReference]);
+  const [block] = await readDocuments(reader, [blockReference]);
   if (block !== null) throw new CodedError('blocked', `The designer of ${project.id} blocks rep ${user.id}.`);
   if (project.status !== 'open')
     throw new CodedError('closed', `Project ${project.id} is ${project.status}.`);
@@ -96,7 +96,10 @@ export const sendProposal = defineTransactionCallable('sendProposal', 'rep', {
     context.collections.wallets.doc(repId),
     getSettingsReference(context),
   ],
-  async execute(context, { transaction, input, caller }, [sentProposal, project, quota, wallet, settings]) {
+  getPrefetchReferences: ({ collections }, { designerId }, repId) =>
+    designerId ? [collections.blocks.doc(getBlockId(designerId, repId))] : [],
+  async execute(context, request, [sentProposal, project, quota, wallet, settings]) {
+    const { transaction, reader, input, caller } = request;
     const { proposals, proposalQuotas } = context.collections;
     const { proposalId, projectId, expectedCost, content } = input;
     const repId = caller.userId;
@@ -109,7 +112,7 @@ export const sendProposal = defineTransactionCallable('sendProposal', 'rep', {
     if (project === null || project.status === 'draft') {
       throw new CodedError('not-found', `Project ${projectId} is not published.`);
     }
-    await assertProjectOpenToRep(context, transaction, project, caller);
+    await assertProjectOpenToRep(context, reader, project, caller);
     if (!project.categories.includes(content.category)) {
       throw new CodedError(
         'category-unavailable',

@@ -1,6 +1,6 @@
 import { CodedError } from '@/domain/errors';
 
-import { defineTransactionCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/transaction-callable';
 import { assertOwnedBy } from '../core/ownership';
 import { getRefundId, writeRefund } from './refunds';
 

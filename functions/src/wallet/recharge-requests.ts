@@ -5,7 +5,7 @@ import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { CodedError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 
-import { defineTransactionCallable } from '../core/callable';
+import { defineTransactionCallable } from '../core/transaction-callable';
 import type { ServerContext } from '../core/context';
 import { assertOwnedBy } from '../core/ownership';
 import { readQuery } from '../core/reads';
