@@ -1,10 +1,14 @@
 import { groupBy } from 'es-toolkit';
+import * as z from 'zod';
 
 import { LIMITS } from './limits';
 import type { Proposal } from './proposal';
 
 export const PROPOSAL_STAGES = ['sent', 'viewed', 'liked', 'accepted'] as const;
 export type ProposalStage = (typeof PROPOSAL_STAGES)[number];
+
+export const stageCountsSchema = z.record(z.enum(PROPOSAL_STAGES), z.int());
+export type StageCounts = z.output<typeof stageCountsSchema>;
 
 type StagedProposal = Pick<Proposal, 'status' | 'hiddenByBlock' | 'likedAt'>;
 
@@ -20,6 +24,17 @@ export function hasReachedStage(
     liked: isViewed && likedAt !== null,
     accepted: isViewed && status === 'accepted',
   }[stage];
+}
+
+export function countByStage(proposals: readonly StagedProposal[]): StageCounts {
+  const countStage = (stage: ProposalStage): number =>
+    proposals.filter((proposal) => hasReachedStage(proposal, stage)).length;
+  return {
+    sent: countStage('sent'),
+    viewed: countStage('viewed'),
+    liked: countStage('liked'),
+    accepted: countStage('accepted'),
+  };
 }
 
 export interface ProposalGroup {

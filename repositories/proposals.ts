@@ -47,25 +47,6 @@ export function createLikedProposalsSource(designerId: string): Source<Proposal[
   );
 }
 
-/** Newest first. */
-export function createSentProposalsSource(repId: string): Source<Proposal[]> {
-  return createQuerySource('proposals?sent', proposalSchema, (firestore) =>
-    query(collection(firestore, 'proposals'), where('repId', '==', repId), orderBy('createdAt', 'desc')),
-  );
-}
-
-/** The rep's proposals for projects that are still open, newest first. */
-export function createOngoingProposalsSource(repId: string): Source<Proposal[]> {
-  return createQuerySource('proposals?ongoing', proposalSchema, (firestore) =>
-    query(
-      collection(firestore, 'proposals'),
-      where('repId', '==', repId),
-      where('projectStatus', '==', 'open'),
-      orderBy('createdAt', 'desc'),
-    ),
-  );
-}
-
 /** How many of the rep's proposals the designer has accepted, in all projects. */
 export async function countAcceptedProposals(
   firebase: FirebaseClient,

@@ -9,12 +9,7 @@ import { ScreenFrame } from '@/components/layout/ScreenFrame';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { StatCard } from '@/components/ui/StatCard';
 import { formatNumber } from '@/domain/money';
-import {
-  groupProposalsByProject,
-  hasReachedStage,
-  PROPOSAL_STAGES,
-  type ProposalStage,
-} from '@/domain/sent-proposals';
+import { groupProposalsByProject, PROPOSAL_STAGES, type ProposalStage } from '@/domain/sent-proposals';
 import { withData } from '@/hooks/loadable';
 import { useNow } from '@/hooks/useNow';
 import { useSentProposals } from '@/hooks/useSentProposals';
@@ -28,41 +23,36 @@ import { STAGE_APPEARANCES } from './stage-appearances';
 export function MyProposalsScreen(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const sentProposals = useSentProposals();
-  const proposals = sentProposals.data;
   const [selectedStage, setSelectedStage] = useState<ProposalStage>('sent');
-  const groups = useMemo(
-    () =>
-      proposals &&
-      groupProposalsByProject(proposals.filter((proposal) => hasReachedStage(proposal, selectedStage))),
-    [proposals, selectedStage],
-  );
+  const sentProposals = useSentProposals(selectedStage);
+  const { data: proposals, counts } = sentProposals;
+  const groups = useMemo(() => proposals && groupProposalsByProject(proposals), [proposals]);
+  const hasStages = selectedStage !== 'sent' || Boolean(proposals?.length);
 
   return (
     <ScreenFrame
       header={
         <TabHeader
           title={t('myProposals.title')}
-          caption={proposals && t('myProposals.total', { amount: formatNumber(proposals.length) })}
+          caption={counts && t('myProposals.total', { amount: formatNumber(counts.sent) })}
         />
       }
       banner={<ConnectionBanner loadable={sentProposals} />}
     >
       <LoadableList
+        testID="sent-proposal-list"
         loadable={withData(sentProposals, groups)}
         keyExtractor={(group) => group.latestProposal.projectId}
         renderItem={({ item }) => <ProposalGroupCard group={item} nowMs={nowMs} />}
         ListHeaderComponent={
-          proposals?.length ? (
+          hasStages ? (
             <View style={styles.stats}>
               {PROPOSAL_STAGES.map((stage) => (
                 <StatCard
                   key={stage}
                   {...STAGE_APPEARANCES[stage]}
                   label={t(`catalog.proposalBadge.${stage}`)}
-                  value={formatNumber(
-                    proposals.filter((proposal) => hasReachedStage(proposal, stage)).length,
-                  )}
+                  value={counts ? formatNumber(counts[stage]) : '–'}
                   isSelected={stage === selectedStage}
                   onPress={() => setSelectedStage(stage === selectedStage ? 'sent' : stage)}
                 />
@@ -70,6 +60,8 @@ export function MyProposalsScreen(): ReactNode {
             </View>
           ) : null
         }
+        onEndReached={sentProposals.loadMore}
+        isLoadingMore={sentProposals.isLoadingMore}
         skeleton={<MyProposalsSkeleton />}
         empty={<NoProposalsState stage={selectedStage} onBrowse={() => router.navigate('/rep/feed')} />}
       />

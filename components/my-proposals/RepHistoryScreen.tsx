@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,8 +13,6 @@ import { Divider } from '@/components/ui/Divider';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { formatNumber } from '@/domain/money';
 import type { Proposal } from '@/domain/proposal';
-import { hasReachedStage } from '@/domain/sent-proposals';
-import { withData } from '@/hooks/loadable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSentProposals } from '@/hooks/useSentProposals';
 import { spacing } from '@/theme/tokens';
@@ -27,19 +25,12 @@ const TABS = ['sent', 'accepted'] as const;
 
 export function RepHistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const sentProposals = useSentProposals();
   const [tab, setTab] = useState<(typeof TABS)[number]>('sent');
-  const proposalsByTab = useMemo(
-    () => ({
-      sent: sentProposals.data,
-      accepted: sentProposals.data?.filter((proposal) => hasReachedStage(proposal, 'accepted')),
-    }),
-    [sentProposals.data],
-  );
+  const sentProposals = useSentProposals(tab);
+  const { counts } = sentProposals;
   const options = TABS.map((value) => {
     const label = t(`myProposals.history.${value}`);
-    const proposals = proposalsByTab[value];
-    return { value, label: proposals ? `${label} ${formatNumber(proposals.length)}` : label };
+    return { value, label: counts ? `${label} ${formatNumber(counts[value])}` : label };
   });
 
   return (
@@ -48,11 +39,13 @@ export function RepHistoryScreen(): ReactNode {
       banner={<ConnectionBanner loadable={sentProposals} />}
     >
       <LoadableList
-        loadable={withData(sentProposals, proposalsByTab[tab])}
+        loadable={sentProposals}
         keyExtractor={(proposal) => proposal.id}
         renderItem={({ item }) => <HistoryCard proposal={item} />}
         ListHeaderComponent={<SegmentedControl options={options} value={tab} onChange={setTab} />}
         ListHeaderComponentStyle={styles.tabs}
+        onEndReached={sentProposals.loadMore}
+        isLoadingMore={sentProposals.isLoadingMore}
         skeleton={<RowSkeleton />}
         empty={<NoProposalsState stage={tab} onBrowse={() => router.dismissTo('/rep/feed')} />}
       />

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { uniqBy } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -14,6 +15,7 @@ import type { Category } from '@/domain/catalog';
 import { listReusableProposals, searchProposals } from '@/domain/earlier-proposals';
 import type { Proposal } from '@/domain/proposal';
 import { useQuoteText } from '@/hooks/useQuoteText';
+import { useSentHistory } from '@/hooks/useSentHistory';
 import { spacing } from '@/theme/tokens';
 
 const SUGGESTION_COUNT = 3;
@@ -60,11 +62,11 @@ export function EarlierProposals({
               <EarlierProposalRow key={proposal.id} proposal={proposal} onSelect={selectProposal} />
             ))}
           </View>
-          {reusable.length > suggestions.length && (
+          {proposals.length > suggestions.length && (
             <Button
               variant="tinted"
               size="compact"
-              label={t('proposalEditor.earlier.showAll', { total: reusable.length })}
+              label={t('proposalEditor.earlier.showAll')}
               onPress={() => setIsSheetVisible(true)}
             />
           )}
@@ -79,7 +81,11 @@ export function EarlierProposals({
         caption={t('proposalEditor.earlier.caption')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <SearchableProposalList proposals={reusable} onSelect={selectProposal} />
+        <SearchableProposalList
+          recentProposals={proposals}
+          categories={categories}
+          onSelect={selectProposal}
+        />
       </BottomSheet>
     </>
   );
@@ -87,16 +93,30 @@ export function EarlierProposals({
 
 type SelectHandler = (proposal: Proposal) => void;
 
-function SearchableProposalList({
-  proposals,
-  onSelect,
-}: {
-  proposals: Proposal[];
+interface SearchableProposalListProps {
+  /** Listed until the whole history has loaded. */
+  recentProposals: readonly Proposal[];
+  categories: readonly Category[];
   onSelect: SelectHandler;
-}): ReactNode {
+}
+
+function SearchableProposalList({
+  recentProposals,
+  categories,
+  onSelect,
+}: SearchableProposalListProps): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
+  const history = useSentHistory();
+  const proposals = useMemo(
+    () =>
+      listReusableProposals(
+        uniqBy([...recentProposals, ...(history.data ?? [])], ({ id }) => id),
+        categories,
+      ),
+    [recentProposals, history.data, categories],
+  );
   return (
     <>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('proposalEditor.earlier.search')} />
@@ -109,7 +129,7 @@ function SearchableProposalList({
           renderItem={({ item }) => <EarlierProposalRow proposal={item} onSelect={onSelect} />}
           ListEmptyComponent={
             <Typography tone="muted" align="center" style={styles.empty}>
-              {t('proposalEditor.earlier.noMatch')}
+              {t(history.status === 'loading' ? 'common.loading' : 'proposalEditor.earlier.noMatch')}
             </Typography>
           }
         />

@@ -6,7 +6,7 @@ import { EditorPlaceholder } from '@/components/form/EditorPlaceholder';
 import { findProposalDraft } from '@/domain/draft';
 import { withData } from '@/hooks/loadable';
 import { useDraftState } from '@/hooks/useDraftState';
-import { useLoadedSentProposals } from '@/hooks/useLoadedSentProposals';
+import { useRecentProposals } from '@/hooks/useRecentProposals';
 import { useRepProject, type RepProject } from '@/hooks/useRepProject';
 
 import { ProposalEditor } from './ProposalEditor';
@@ -15,7 +15,7 @@ import { ProposalEditor } from './ProposalEditor';
 export function ProposeScreen({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
   const project = useRepProject(projectId);
-  const sentProposals = useLoadedSentProposals();
+  const sentProposals = useRecentProposals();
   const isHydrated = useDraftState((state) => state.isHydrated);
   const hasLocalDraft = useDraftState(
     ({ draftsById }) => findProposalDraft(Object.values(draftsById), projectId) !== undefined,

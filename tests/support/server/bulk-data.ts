@@ -2,7 +2,9 @@ import { chunk, range } from 'es-toolkit';
 
 import { CATEGORIES, REGIONS } from '@/domain/catalog';
 import type { Project } from '@/domain/project';
+import type { Proposal } from '@/domain/proposal';
 
+import { buildProposal } from '../proposal-builder';
 import { buildProjectContent } from './marketplace';
 import { createTestServer, getEmulatorServer, type TestServer } from './test-server';
 
@@ -91,5 +93,28 @@ export async function createInboxEntries(server: TestServer, userId: string, cou
       pushedAt: null,
     },
   ]);
+  await writeDocuments(server, documents);
+}
+
+/** Creates proposals of the products "Tile 0" to "Tile `count` − 1", newest first, each for a completed project. */
+export async function createSentProposals(
+  server: TestServer,
+  repId: string,
+  count: number,
+  getFields: (index: number) => Partial<Proposal> = () => ({}),
+) {
+  const nowMs = Date.now();
+  const documents = range(count).map((index): [string, object] => {
+    const { id, likedAt, ...fields } = buildProposal({
+      id: `bulk-${index}`,
+      projectId: `closed-${index}`,
+      projectStatus: 'completed',
+      repId,
+      productName: `Tile ${index}`,
+      ...getFields(index),
+    });
+    const createdAt = new Date(nowMs - index * MINUTE_MS);
+    return [`proposals/${id}`, { ...fields, createdAt, likedAt: likedAt === null ? null : createdAt }];
+  });
   await writeDocuments(server, documents);
 }
