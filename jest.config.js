@@ -73,7 +73,6 @@ module.exports = {
       displayName: 'server',
       testMatch: SERVER_DIRECTORIES.map(toTestPattern),
       setupFiles: [`${SUPPORT_DIRECTORY}/set-up-emulators.ts`],
-      setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/record-project-ids.ts`],
     },
     createAppProject('ios', getIOSPreset()),
     createAppProject('android', getAndroidPreset()),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { appendFileSync } from 'node:fs';
 
 import { once } from 'es-toolkit';
 
@@ -19,8 +20,15 @@ export interface TestServer extends ServerContext {
   advanceClock: (durationMs: number) => void;
 }
 
+/** `npm test` checks the index usage of each Firestore project that is listed in this file. */
+function recordProjectId(projectId: string) {
+  const filePath = process.env.GYEOL_PROJECT_IDS_FILE;
+  if (filePath) appendFileSync(filePath, `${projectId}\n`);
+}
+
 /** By default the server has a project of its own: it starts empty, and no trigger fires for its writes. */
 export function createTestServer(projectId = `demo-${randomUUID().slice(0, 18)}`): TestServer {
+  recordProjectId(projectId);
   const objectStorage = createFakeObjectStorage();
   const sentPushes: PushMessage[] = [];
   const sentMails: Mail[] = [];
