@@ -24,8 +24,10 @@ export function usePushRegistration(): void {
       default: t('inbox.channels.default'),
     });
     push.setState({ isRefused: registration === null });
-    if (registration !== null && registration.token !== user.pushToken)
-      await registerPushToken(firebase, registration);
+    if (registration === null || registration.token === user.pushToken) return;
+    const registrationRequest = registerPushToken(firebase, registration);
+    push.setState({ registrationRequest });
+    await registrationRequest;
   });
 
   useEffect(() => {

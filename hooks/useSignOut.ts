@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBindings } from '@/contexts/BindingsContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
+import { useStores } from '@/contexts/StoresContext';
 import { endLogin } from '@/repositories/auth';
 import { registerPushToken } from '@/repositories/users';
 
@@ -14,6 +15,7 @@ export function useSignOut(): AsyncAction<[]> {
   const { t } = useTranslation();
   const { firebase } = useBindings();
   const session = useSession();
+  const { push } = useStores();
   const confirm = useConfirm();
   const unsyncedDraftCount = useUnsyncedDraftCount();
 
@@ -26,9 +28,19 @@ export function useSignOut(): AsyncAction<[]> {
     });
   }
 
+  /** The profile shows a new token only some time after its request. */
+  async function clearPushToken(): Promise<void> {
+    const { registrationRequest } = push.getState();
+    if (session.phase !== 'ready' || (session.user.pushToken === null && registrationRequest === null))
+      return;
+    await Promise.allSettled([registrationRequest]);
+    await registerPushToken(firebase, null);
+    push.setState({ registrationRequest: null });
+  }
+
   return useAsyncAction(async () => {
     if (unsyncedDraftCount > 0 && !(await confirmSignOut())) return;
-    if (session.phase === 'ready' && session.user.pushToken !== null) await registerPushToken(firebase, null);
+    await clearPushToken();
     await endLogin(firebase);
   });
 }

@@ -5,12 +5,18 @@ import type { PersistedStore } from './persisted-store';
 import { createPreferencesStore, type Preferences } from './preferences-store';
 import { createSessionStore, type Session } from './session-store';
 
+interface PushState {
+  isRefused: boolean;
+  /** The last request of this login that registered the phone's token. */
+  registrationRequest: Promise<void> | null;
+}
+
 export interface AppStores {
   pendingLikes: PendingLikesStore;
   preferences: PersistedStore<Preferences>;
   session: PersistedStore<Session>;
   network: StoreApi<{ isConnected: boolean }>;
-  push: StoreApi<{ isRefused: boolean }>;
+  push: StoreApi<PushState>;
 }
 
 export function createAppStores(): AppStores {
@@ -19,6 +25,6 @@ export function createAppStores(): AppStores {
     preferences: createPreferencesStore(),
     session: createSessionStore(),
     network: createStore<{ isConnected: boolean }>(() => ({ isConnected: true })),
-    push: createStore<{ isRefused: boolean }>(() => ({ isRefused: false })),
+    push: createStore<PushState>(() => ({ isRefused: false, registrationRequest: null })),
   };
 }

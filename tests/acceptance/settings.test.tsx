@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import type { PushRegistration } from '@/services/bindings';
 import { waitForPushRegistration } from '@/tests/support/app/push-registration';
 import { renderApp } from '@/tests/support/app/render-app';
+import { createTestDevice } from '@/tests/support/app/test-device';
 import { fillField, pressControl, pressText } from '@/tests/support/app/user-actions';
 import { createDesigner, createRep } from '@/tests/support/server/accounts';
 import { createOpenProject } from '@/tests/support/server/marketplace';
@@ -89,6 +91,23 @@ test('the theme survives a restart', async () => {
 test('signing out clears the push token', async () => {
   const designer = await signInAndOut();
 
+  expect((await getUser(server, designer.id))?.pushToken).toBeNull();
+});
+
+test('signing out clears a push token that the profile does not show yet', async () => {
+  const designer = await createDesigner(server, { pushToken: null, pushPlatform: null });
+  const device = createTestDevice();
+  const prompt = Promise.withResolvers<PushRegistration>();
+  jest.spyOn(device.pushService, 'register').mockReturnValue(prompt.promise);
+  const app = await renderApp({ account: designer, device, initialUrl: '/designer/settings' });
+  await screen.findByText('Sign out');
+  app.dropResponses('firestore');
+  prompt.resolve(device.pushService.registration);
+  await waitForPushRegistration(server, designer.id, app);
+
+  await pressText('Sign out');
+
+  await screen.findByRole('button', { name: 'Sign in' });
   expect((await getUser(server, designer.id))?.pushToken).toBeNull();
 });
 
