@@ -56,6 +56,17 @@ test('the next delivery sends the priority push once the gateway is back', async
   ]);
 });
 
+test('an event that arrives before the retry does not cancel the priority push', async () => {
+  const { project } = await publishDuringOutage();
+  gatewayOutage.mockRestore();
+  await deliverProjectEvent(project.id);
+  server.advanceClock(10_000);
+
+  await deliverProjectEvent(project.id);
+
+  expect(server.sentPushes.filter(({ priority }) => priority === 'high')).toHaveLength(1);
+});
+
 test('deliveries end once the pushes are over an hour old', async () => {
   const { project } = await publishDuringOutage();
   server.advanceClock(HOUR_MS + 1);

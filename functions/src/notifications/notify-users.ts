@@ -65,25 +65,38 @@ async function createEntries(context: ServerContext, deliveries: readonly Delive
   }
 }
 
-function isResendDue(entry: StoredInboxEntry, now: number): boolean {
-  const ageMs = now - entry.createdAt;
-  return entry.isPushPending && !entry.read && ageMs >= MIN_RESEND_AGE_MS && ageMs <= MAX_RESEND_AGE_MS;
+interface StoredBatch {
+  /** The deliveries whose push this run is to send. */
+  dueDeliveries: Delivery[];
+  /** Whether an earlier run's push is pending but too young to send again. */
+  hasDeferredPushes: boolean;
 }
 
-/** Creates the entries that do not exist yet, and returns the deliveries whose push this run is to send. */
-async function storeEntries(context: ServerContext, deliveries: readonly Delivery[]): Promise<Delivery[]> {
-  if (deliveries.length === 0 || (await createEntries(context, deliveries))) return [...deliveries];
+function getResendState(entry: StoredInboxEntry | null, now: number): 'due' | 'deferred' | null {
+  if (entry === null || !entry.isPushPending || entry.read) return null;
+  const ageMs = now - entry.createdAt;
+  if (ageMs > MAX_RESEND_AGE_MS) return null;
+  return ageMs < MIN_RESEND_AGE_MS ? 'deferred' : 'due';
+}
+
+/** Creates the entries that do not exist yet. */
+async function storeEntries(context: ServerContext, deliveries: readonly Delivery[]): Promise<StoredBatch> {
+  if (deliveries.length === 0 || (await createEntries(context, deliveries))) {
+    return { dueDeliveries: [...deliveries], hasDeferredPushes: false };
+  }
 
   const storedEntries = await readDocuments(
     context.firestore,
     deliveries.map(({ entry }) => context.collections.notifications.doc(entry.id)),
   );
+  const resendStates = storedEntries.map((entry) => getResendState(entry, context.clock.now()));
+  const interruptedDeliveries = deliveries.filter((_, index) => resendStates[index] === 'due');
   const missingDeliveries = deliveries.filter((_, index) => storedEntries[index] === null);
-  const interruptedDeliveries = deliveries.filter((_, index) => {
-    const storedEntry = storedEntries[index];
-    return storedEntry && isResendDue(storedEntry, context.clock.now());
-  });
-  return [...interruptedDeliveries, ...(await storeEntries(context, missingDeliveries))];
+  const missingBatch = await storeEntries(context, missingDeliveries);
+  return {
+    dueDeliveries: [...interruptedDeliveries, ...missingBatch.dueDeliveries],
+    hasDeferredPushes: resendStates.includes('deferred') || missingBatch.hasDeferredPushes,
+  };
 }
 
 /**
@@ -94,7 +107,7 @@ export async function notifyUsers(
   context: ServerContext,
   notices: readonly Notice[],
   knownRecipients?: readonly Recipient[],
-): Promise<{ hasPushFailed: boolean }> {
+): Promise<{ hasPendingPushes: boolean }> {
   const userIds = notices.map(({ userId }) => userId);
   const recipientsById = keyBy(knownRecipients ?? (await readRecipients(context, userIds)), ({ id }) => id);
   const deliveries = notices.flatMap((notice) => {
@@ -102,14 +115,18 @@ export async function notifyUsers(
     return isActiveRecipient(recipient) ? [buildDelivery(notice, recipient, context.clock.now())] : [];
   });
 
-  const receipts = await Promise.all(
-    chunk(deliveries, BATCH_SIZE).map(async (batch) =>
-      sendPushes(context, await storeEntries(context, batch)),
-    ),
+  const results = await Promise.all(
+    chunk(deliveries, BATCH_SIZE).map(async (batch) => {
+      const { dueDeliveries, hasDeferredPushes } = await storeEntries(context, batch);
+      return { receipt: await sendPushes(context, dueDeliveries), hasDeferredPushes };
+    }),
   );
   // Only now, so that these writes delay no push.
-  await Promise.all(compact(receipts).map((receipt) => recordPushes(context, receipt)));
-  return { hasPushFailed: receipts.includes(null) };
+  const receipts = compact(results.map(({ receipt }) => receipt));
+  await Promise.all(receipts.map((receipt) => recordPushes(context, receipt)));
+  return {
+    hasPendingPushes: results.some(({ receipt, hasDeferredPushes }) => receipt === null || hasDeferredPushes),
+  };
 }
 
 /** Marks the inbox entry of `notice` as read. An entry whose push is pending stays unread, so a retry pushes it. */

@@ -12,9 +12,9 @@ async function notifyRegionalReps(
   context: ServerContext,
   project: StoredProject,
   blockedRepIds: readonly string[],
-): Promise<{ hasPushFailed: boolean }> {
+): Promise<{ hasPendingPushes: boolean }> {
   const regionFilter = Filter.where('regions', 'array-contains', project.region);
-  let hasPushFailed = false;
+  let hasPendingPushes = false;
   for await (const page of readRepPages(context, regionFilter)) {
     const reps = page.filter((rep) => sharesCategory(rep, project) && !blockedRepIds.includes(rep.id));
     const notices = reps.map((rep): Notice => ({
@@ -24,9 +24,9 @@ async function notifyRegionalReps(
       textParameters: { projectTitle: project.title },
     }));
     const result = await notifyUsers(context, notices, reps);
-    hasPushFailed ||= result.hasPushFailed;
+    hasPendingPushes ||= result.hasPendingPushes;
   }
-  return { hasPushFailed };
+  return { hasPendingPushes };
 }
 
 /** The number of reps, in any region, whose feed shows `project`. */
@@ -67,6 +67,6 @@ export async function routeProject(
       textParameters: { projectTitle: project.title, count },
     },
   ]);
-  if (repResult.hasPushFailed || designerResult.hasPushFailed) return;
+  if (repResult.hasPendingPushes || designerResult.hasPendingPushes) return;
   await statsReference.update({ routedAudience: audience });
 }

@@ -22,6 +22,9 @@ const PUSH_DATA = {
   refId: 'cafe',
 } as const;
 
+/** The SHA-256 of `notificationId`. */
+const COLLAPSE_ID = '923fe53966c6cd9343e11af776cd4b05be315ea4b200b02e4d5dfb0f929b73bf';
+
 let server: Server;
 
 afterEach(() => {
@@ -81,6 +84,7 @@ test('an iOS push has the APNs topic and its data as an object under body', asyn
       message: '<b>성수 카페</b>',
       priority: 'high',
       topic: 'com.example.gyeol',
+      collapse_id: COLLAPSE_ID,
       push_type: 'alert',
       sound: 'default',
       data: { body: PUSH_DATA },
@@ -101,7 +105,7 @@ test('an Android push has its channel, no topic, and its data as JSON text under
       title: 'New project',
       message: '<b>성수 카페</b>',
       priority: 'high',
-      android: { notification: { channel_id: 'priority' } },
+      android: { notification: { channel_id: 'priority', tag: COLLAPSE_ID } },
       data: {
         title: 'New project',
         message: '<b>성수 카페</b>',

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { PUSH_CHANNELS } from '@/domain/notification';
 
 import type { PushMessage, PushSender } from '../bindings';
+import { hashText } from '../core/hash-text';
 import { readResponseText } from './read-response';
 
 /** The default of gorush's `core.max_notification`. A larger request is refused whole. */
@@ -33,6 +34,8 @@ export interface GorushOptions {
 
 /** expo-notifications reads the app's data from the `body` key on both platforms. */
 function buildNotification(message: PushMessage, apnsTopic: string): object {
+  // A push that a retry repeats replaces its earlier banner. APNs allows 64 bytes, which the hash fills.
+  const collapseId = hashText(message.data.notificationId);
   const commonFields = {
     tokens: [message.token],
     platform: PLATFORM_CODES[message.platform],
@@ -45,6 +48,7 @@ function buildNotification(message: PushMessage, apnsTopic: string): object {
     return {
       ...commonFields,
       topic: apnsTopic,
+      collapse_id: collapseId,
       push_type: 'alert',
       sound: 'default',
       data: { body: message.data },
@@ -52,7 +56,7 @@ function buildNotification(message: PushMessage, apnsTopic: string): object {
   }
   return {
     ...commonFields,
-    android: { notification: { channel_id: PUSH_CHANNELS[message.channel] } },
+    android: { notification: { channel_id: PUSH_CHANNELS[message.channel], tag: collapseId } },
     // FCM data holds only strings, and a tap on a background push hands the app nothing but this data.
     data: { title: message.title, message: message.body, body: JSON.stringify(message.data) },
   };
