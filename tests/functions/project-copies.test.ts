@@ -32,3 +32,13 @@ test("a closure reaches a blocked rep's proposal without the edit before it", as
     projectStatus: 'completed',
   });
 });
+
+test('an edit during a block that ended before its trigger reaches the proposal', async () => {
+  const proposal = await createProposal(server);
+  await setRepBlocked(proposal);
+  await applyEdit(server, proposal.project, { title: 'Hannam flagship' });
+
+  await applyBlock(server, proposal, false);
+
+  expect(await getProposal(server, proposal.id)).toMatchObject({ projectTitle: 'Hannam flagship' });
+});

@@ -4,7 +4,7 @@ import type { ServerContext } from '../core/context';
 import { readDocuments, readPages } from '../core/reads';
 import type { StoredProposal } from '../core/stored-schemas';
 import { getRecipientCollection, isActiveRecipient } from '../notifications/recipients';
-import { getProjectCopy } from '../proposals/project-copy';
+import { getProjectCopy, hasChanges } from '../proposals/project-copy';
 import { queryProposalsBetween } from '../proposals/proposal-queries';
 
 export interface BlockParties {
@@ -36,17 +36,15 @@ async function applyBlockToPage(
     // An account purge deletes blocks too, and what they hid stays hidden.
     if (!isActiveRecipient(designer) || !isActiveRecipient(rep)) return;
 
-    const hiddenProposals = pageProposals.filter(({ hiddenByBlock }) => hiddenByBlock);
     const proposalProjects = await readDocuments(
       transaction,
-      hiddenProposals.map(({ projectId }) => projects.doc(projectId)),
+      pageProposals.map(({ projectId }) => projects.doc(projectId)),
     );
-    hiddenProposals.forEach(({ id }, index) => {
+    // A proposal misses edits from the moment of the block, even if it was never hidden.
+    pageProposals.forEach((proposal, index) => {
       const project = proposalProjects[index];
-      transaction.update(proposals.doc(id), {
-        ...(project && getProjectCopy(project)),
-        hiddenByBlock: false,
-      });
+      const changes = { ...(project && getProjectCopy(project)), hiddenByBlock: false };
+      if (hasChanges(proposal, changes)) transaction.update(proposals.doc(proposal.id), changes);
     });
   });
 }

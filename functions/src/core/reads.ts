@@ -29,7 +29,10 @@ export interface DocumentReader {
   getAll: (...references: DocumentReference[]) => Promise<Pick<DocumentSnapshot, 'data'>[]>;
 }
 
-/** Reads and parses each document once, and joins the reads that start in the same tick into one round trip. */
+/**
+ * Reads and parses each document once, and joins the reads that start in the same tick into one round trip.
+ * A later read of a path gets the first result: with the first reference's converter, and without any write since.
+ */
 export function createBatchingReader(source: DocumentReader): DocumentReader {
   const loader = new DataLoader(
     async (references: readonly DocumentReference[]) =>

@@ -1,4 +1,4 @@
-import { groupBy, isEqual, maxBy, sumBy } from 'es-toolkit';
+import { groupBy, maxBy, sumBy } from 'es-toolkit';
 
 import { getBlockId } from '@/domain/block';
 import { HOUR_MS } from '@/domain/calendar-date';
@@ -8,7 +8,7 @@ import type { ServerContext } from '../core/context';
 import { readDocuments, readPages, readQuery } from '../core/reads';
 import type { StoredProject, StoredProposal } from '../core/stored-schemas';
 import { notifyUsers, type Notice } from '../notifications/notify-users';
-import { getProjectCopy } from '../proposals/project-copy';
+import { getProjectCopy, hasChanges } from '../proposals/project-copy';
 import { queryProjectProposals } from '../proposals/proposal-queries';
 import { refundCancelledProposal } from '../proposals/refunds';
 import { reconcileProjectStatus } from './project-status';
@@ -32,8 +32,7 @@ async function updateProjectCopies(
     if (project === null) return;
     proposals.forEach((proposal, index) => {
       const copy = blocks[index] ? { projectStatus: project.status } : getProjectCopy(project);
-      const isStale = !isEqual(proposal, { ...proposal, ...copy });
-      if (isStale) transaction.update(collections.proposals.doc(proposal.id), copy);
+      if (hasChanges(proposal, copy)) transaction.update(collections.proposals.doc(proposal.id), copy);
     });
   });
 }

@@ -36,7 +36,7 @@ async function getAuthorId(
 export const createReport = defineTransactionCallable('createReport', 'any-role', {
   getReferences: (context, input, reporterId) => [getReports(context).doc(getReportId(reporterId, input))],
   getPrefetchReferences: (context, { targetType, targetId }, reporterId) => [
-    context.collections[`${targetType}s`].doc(targetId),
+    (targetType === 'project' ? context.collections.projects : context.collections.proposals).doc(targetId),
     getDailyCountReference(context, 'report', reporterId),
   ],
   async execute(context, request, [existingReport]) {
