@@ -25,10 +25,14 @@ export function usePushRegistration(): void {
     });
     push.setState({ isRefused: registration === null });
     if (registration === null || registration.token === user.pushToken) return;
-    const registrationRequest = registerPushToken(firebase, registration);
-    push.setState({ registrationRequest });
-    await registrationRequest;
+    const request = registerPushToken(firebase, registration);
+    push.setState(({ registrationRequests }) => ({
+      registrationRequests: [...registrationRequests, request],
+    }));
+    await request;
   });
+
+  useEffect(() => () => push.setState({ registrationRequests: [] }), [push, user.id]);
 
   useEffect(() => {
     if (isOffline) return undefined;

@@ -30,12 +30,11 @@ export function useSignOut(): AsyncAction<[]> {
 
   /** The profile shows a new token only some time after its request. */
   async function clearPushToken(): Promise<void> {
-    const { registrationRequest } = push.getState();
-    if (session.phase !== 'ready' || (session.user.pushToken === null && registrationRequest === null))
-      return;
-    await Promise.allSettled([registrationRequest]);
+    const { registrationRequests } = push.getState();
+    const hasStoredToken = session.phase === 'ready' && session.user.pushToken !== null;
+    if (!hasStoredToken && registrationRequests.length === 0) return;
+    await Promise.allSettled(registrationRequests);
     await registerPushToken(firebase, null);
-    push.setState({ registrationRequest: null });
   }
 
   return useAsyncAction(async () => {

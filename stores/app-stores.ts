@@ -7,8 +7,8 @@ import { createSessionStore, type Session } from './session-store';
 
 interface PushState {
   isRefused: boolean;
-  /** The last request of this login that registered the phone's token. */
-  registrationRequest: Promise<void> | null;
+  /** The requests of this login that registered the phone's token. */
+  registrationRequests: Promise<void>[];
 }
 
 export interface AppStores {
@@ -25,6 +25,6 @@ export function createAppStores(): AppStores {
     preferences: createPreferencesStore(),
     session: createSessionStore(),
     network: createStore<{ isConnected: boolean }>(() => ({ isConnected: true })),
-    push: createStore<PushState>(() => ({ isRefused: false, registrationRequest: null })),
+    push: createStore<PushState>(() => ({ isRefused: false, registrationRequests: [] })),
   };
 }
