@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, orderBy, uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 
 import { LIMITS } from './limits';
@@ -35,6 +35,15 @@ export function countByStage(proposals: readonly StagedProposal[]): StageCounts 
     liked: countStage('liked'),
     accepted: countStage('accepted'),
   };
+}
+
+/** One list, newest first. A proposal that is in both lists is taken from `preferred`. */
+export function mergeProposalLists(preferred: readonly Proposal[], others: readonly Proposal[]): Proposal[] {
+  return orderBy(
+    uniqBy([...preferred, ...others], ({ id }) => id),
+    ['createdAt'],
+    ['desc'],
+  );
 }
 
 export interface ProposalGroup {

@@ -1,8 +1,8 @@
-import { orderBy, uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { Proposal } from '@/domain/proposal';
+import { mergeProposalLists } from '@/domain/sent-proposals';
 import { createSentProposalsSource } from '@/repositories/sent-proposals';
 
 import { withData, type Loadable } from './loadable';
@@ -17,12 +17,7 @@ export function useRecentProposals(): Loadable<Proposal[]> {
   const ongoing = useOngoingProposals();
   const firstPage = useSubscription(createSentProposalsSource(useCurrentUser().id));
   const proposals = useMemo(
-    () =>
-      orderBy(
-        uniqBy([...(ongoing.data ?? []), ...(firstPage.data ?? [])], ({ id }) => id),
-        ['createdAt'],
-        ['desc'],
-      ),
+    () => mergeProposalLists(ongoing.data ?? [], firstPage.data ?? []),
     [ongoing.data, firstPage.data],
   );
   return withData(ongoing.status === 'ready' ? ongoing : firstPage, proposals);

@@ -23,28 +23,29 @@ type SentProposals = PagedLoadable<Proposal> & { counts: StageCounts | undefined
 export function useSentProposals(stage: ProposalStage): SentProposals {
   const repId = useCurrentUser().id;
   const firstPage = useSubscription(createSentProposalsSource(repId));
-  const hasMorePages = firstPage.data?.length === SENT_PAGE_SIZE;
+  // A saved copy that is longer than a page holds a whole history.
+  const isFirstPageFull = firstPage.data?.length === SENT_PAGE_SIZE;
   const pages = usePagedSubscription(
-    (maxCount) => createSentProposalsSource(repId, hasMorePages ? stage : 'sent', maxCount),
+    (maxCount) => createSentProposalsSource(repId, isFirstPageFull ? stage : 'sent', maxCount),
     SENT_PAGE_SIZE,
   );
-  const serverCounts = useSubscription(hasMorePages ? createStageCountsSource(repId) : null);
+  const serverCounts = useSubscription(isFirstPageFull ? createStageCountsSource(repId) : null);
 
-  // The first page stands in until the server has answered for the stage.
+  // The first page is the fallback until the server has answered for the stage.
   const proposals = useMemo(
     () => (pages.data ?? firstPage.data)?.filter((proposal) => hasReachedStage(proposal, stage)),
     [pages.data, firstPage.data, stage],
   );
-  const isStandIn = pages.status !== 'ready' && Boolean(proposals?.length);
+  const isFallback = pages.status !== 'ready' && Boolean(proposals?.length);
 
   return {
-    ...withData(isStandIn ? firstPage : pages, proposals),
-    counts: hasMorePages ? serverCounts.data : firstPage.data && countByStage(firstPage.data),
-    isLoadingMore: pages.isLoadingMore || (isStandIn && pages.status === 'loading'),
+    ...withData(isFallback ? firstPage : pages, proposals),
+    counts: isFirstPageFull ? serverCounts.data : firstPage.data && countByStage(firstPage.data),
+    isLoadingMore: pages.isLoadingMore || (isFallback && pages.status === 'loading'),
     loadMore: pages.loadMore,
+    isOffline: firstPage.isOffline || pages.isOffline,
     retry: () => {
-      pages.retry();
-      serverCounts.retry();
+      for (const loadable of [firstPage, pages, serverCounts]) loadable.retry();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { compact, partition } from 'es-toolkit';
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, orderBy, query, where } from 'firebase/firestore';
 import * as z from 'zod';
 
 import type { Block } from '@/domain/block';
@@ -13,7 +13,7 @@ import {
   type FeedRep,
 } from '@/domain/feed';
 import { feedIndexEntrySchema, projectSchema, type FeedIndexEntry, type Project } from '@/domain/project';
-import { createQuerySource } from '@/services/subscriptions/firestore-sources';
+import { createPageSource } from '@/services/subscriptions/firestore-sources';
 import type { Source, SourceContext, SourceObserver } from '@/services/subscriptions/source';
 
 import { createBlocksSource } from './blocks';
@@ -31,13 +31,12 @@ function createChunkSource(
   maxCount: number,
 ): Source<FeedIndexEntry[]> {
   const key = `feedIndex?categories=${categories.join()}&regions=${regions.join()}&limit=${maxCount}`;
-  return createQuerySource(key, feedIndexEntrySchema, (firestore) =>
+  return createPageSource(key, feedIndexEntrySchema, maxCount, (firestore) =>
     query(
       collection(firestore, 'feedIndex'),
       where('categories', 'array-contains-any', categories),
       where('region', 'in', regions),
       orderBy('publishedAt', 'desc'),
-      limit(maxCount),
     ),
   );
 }

@@ -1,10 +1,10 @@
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, orderBy, query, where } from 'firebase/firestore';
 
 import type { CallableInput } from '@/domain/callables';
 import { ledgerEntrySchema, type LedgerEntry, type LedgerType } from '@/domain/wallet';
 import { callFunction } from '@/services/firebase/call-function';
 import type { FirebaseClient } from '@/services/firebase/client';
-import { createQuerySource } from '@/services/subscriptions/firestore-sources';
+import { createPageSource, createQuerySource } from '@/services/subscriptions/firestore-sources';
 import type { Source } from '@/services/subscriptions/source';
 
 /** Newest first. A `null` type selects every entry. */
@@ -14,13 +14,13 @@ export function createLedgerSource(
   maxCount: number,
 ): Source<LedgerEntry[]> {
   const typeFilters = type === null ? [] : [where('type', '==', type)];
-  return createQuerySource(`ledger?type=${type ?? ''}&limit=${maxCount}`, ledgerEntrySchema, (firestore) =>
+  const key = `ledger?type=${type ?? ''}&limit=${maxCount}`;
+  return createPageSource(key, ledgerEntrySchema, maxCount, (firestore) =>
     query(
       collection(firestore, 'ledger'),
       where('repId', '==', repId),
       ...typeFilters,
       orderBy('createdAt', 'desc'),
-      limit(maxCount),
     ),
   );
 }

@@ -16,7 +16,7 @@ import { inboxEntrySchema, type InboxEntry } from '@/domain/notification';
 import { awaitWrite } from '@/services/firebase/await-write';
 import type { FirebaseClient } from '@/services/firebase/client';
 import { withCodedError } from '@/services/firebase/errors';
-import { createQuerySource } from '@/services/subscriptions/firestore-sources';
+import { createPageSource, createQuerySource } from '@/services/subscriptions/firestore-sources';
 import type { Source } from '@/services/subscriptions/source';
 
 const WRITE_BATCH_SIZE = 400;
@@ -32,12 +32,11 @@ function buildUnreadQuery(firestore: Firestore, userId: string, maxCount: number
 
 /** Newest first. */
 export function createInboxSource(userId: string, maxCount: number): Source<InboxEntry[]> {
-  return createQuerySource(`notifications?limit=${String(maxCount)}`, inboxEntrySchema, (firestore) =>
+  return createPageSource(`notifications?limit=${maxCount}`, inboxEntrySchema, maxCount, (firestore) =>
     query(
       collection(firestore, 'notifications'),
       where('userId', '==', userId),
       orderBy('createdAt', 'desc'),
-      limit(maxCount),
     ),
   );
 }

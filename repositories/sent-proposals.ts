@@ -1,7 +1,6 @@
 import {
   collection,
   getCountFromServer,
-  limit,
   orderBy,
   query,
   where,
@@ -17,7 +16,7 @@ import {
   type ProposalStage,
   type StageCounts,
 } from '@/domain/sent-proposals';
-import { createQuerySource } from '@/services/subscriptions/firestore-sources';
+import { createPageSource, createQuerySource } from '@/services/subscriptions/firestore-sources';
 import type { Source, SourceContext, SourceObserver } from '@/services/subscriptions/source';
 
 export const SENT_PAGE_SIZE = 100;
@@ -41,10 +40,6 @@ function buildSentQuery(firestore: Firestore, repId: string, constraints: QueryC
   );
 }
 
-function createSentSource(key: string, repId: string, constraints: QueryConstraint[]): Source<Proposal[]> {
-  return createQuerySource(key, proposalSchema, (firestore) => buildSentQuery(firestore, repId, constraints));
-}
-
 /** The rep's newest proposals that have reached `stage`. */
 export function createSentProposalsSource(
   repId: string,
@@ -52,17 +47,23 @@ export function createSentProposalsSource(
   maxCount = SENT_PAGE_SIZE,
 ): Source<Proposal[]> {
   const key = maxCount === SENT_PAGE_SIZE ? `proposals?${stage}` : `proposals?${stage}&limit=${maxCount}`;
-  return createSentSource(key, repId, [...STAGE_FILTERS[stage], limit(maxCount)]);
+  return createPageSource(key, proposalSchema, maxCount, (firestore) =>
+    buildSentQuery(firestore, repId, STAGE_FILTERS[stage]),
+  );
 }
 
 /** Everything that the rep has sent, for a search. */
 export function createSentHistorySource(repId: string): Source<Proposal[]> {
-  return createSentSource('proposals?history', repId, []);
+  return createQuerySource('proposals?history', proposalSchema, (firestore) =>
+    buildSentQuery(firestore, repId, []),
+  );
 }
 
 /** The rep's proposals for projects that are still open. */
 export function createOngoingProposalsSource(repId: string): Source<Proposal[]> {
-  return createSentSource('proposals?ongoing', repId, [where('projectStatus', '==', 'open')]);
+  return createQuerySource('proposals?ongoing', proposalSchema, (firestore) =>
+    buildSentQuery(firestore, repId, [where('projectStatus', '==', 'open')]),
+  );
 }
 
 async function fetchStageCounts(firestore: Firestore, repId: string): Promise<StageCounts> {

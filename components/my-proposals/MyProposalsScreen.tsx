@@ -27,7 +27,7 @@ export function MyProposalsScreen(): ReactNode {
   const sentProposals = useSentProposals(selectedStage);
   const { data: proposals, counts } = sentProposals;
   const groups = useMemo(() => proposals && groupProposalsByProject(proposals), [proposals]);
-  const hasStages = selectedStage !== 'sent' || Boolean(proposals?.length);
+  const showsStageCards = selectedStage !== 'sent' || Boolean(proposals?.length);
 
   return (
     <ScreenFrame
@@ -45,7 +45,7 @@ export function MyProposalsScreen(): ReactNode {
         keyExtractor={(group) => group.latestProposal.projectId}
         renderItem={({ item }) => <ProposalGroupCard group={item} nowMs={nowMs} />}
         ListHeaderComponent={
-          hasStages ? (
+          showsStageCards ? (
             <View style={styles.stats}>
               {PROPOSAL_STAGES.map((stage) => (
                 <StatCard

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { uniqBy } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -14,12 +13,19 @@ import { Typography } from '@/components/ui/Typography';
 import type { Category } from '@/domain/catalog';
 import { listReusableProposals, searchProposals } from '@/domain/earlier-proposals';
 import type { Proposal } from '@/domain/proposal';
+import { mergeProposalLists } from '@/domain/sent-proposals';
 import { useQuoteText } from '@/hooks/useQuoteText';
 import { useSentHistory } from '@/hooks/useSentHistory';
 import { spacing } from '@/theme/tokens';
 
 const SUGGESTION_COUNT = 3;
 const LIST_HEIGHT_FRACTION = 0.5;
+/** By the status of the whole history, without which a search is incomplete. */
+const EMPTY_TEXT_KEYS = {
+  loading: 'common.loading',
+  error: 'errors.unavailable',
+  ready: 'proposalEditor.earlier.noMatch',
+} as const;
 
 interface EarlierProposalsProps {
   proposals: readonly Proposal[];
@@ -110,11 +116,7 @@ function SearchableProposalList({
   const [query, setQuery] = useState('');
   const history = useSentHistory();
   const proposals = useMemo(
-    () =>
-      listReusableProposals(
-        uniqBy([...recentProposals, ...(history.data ?? [])], ({ id }) => id),
-        categories,
-      ),
+    () => listReusableProposals(mergeProposalLists(recentProposals, history.data ?? []), categories),
     [recentProposals, history.data, categories],
   );
   return (
@@ -129,7 +131,7 @@ function SearchableProposalList({
           renderItem={({ item }) => <EarlierProposalRow proposal={item} onSelect={onSelect} />}
           ListEmptyComponent={
             <Typography tone="muted" align="center" style={styles.empty}>
-              {t(history.status === 'loading' ? 'common.loading' : 'proposalEditor.earlier.noMatch')}
+              {t(EMPTY_TEXT_KEYS[history.status])}
             </Typography>
           }
         />

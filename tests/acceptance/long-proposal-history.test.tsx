@@ -81,6 +81,15 @@ test('scrolling to the end loads the next page', async () => {
   expect(await screen.findByText('Tile 100')).toBeOnTheScreen();
 });
 
+test('a malformed proposal in the first page does not hide the later pages', async () => {
+  const { app, server } = await openWithLongHistory('/rep/wallet');
+  await server.firestore.doc('proposals/bulk-5').update({ unit: 'pallet' });
+
+  await app.navigate('/rep/proposals');
+
+  expect(await screen.findByText('250 in total')).toBeOnTheScreen();
+});
+
 test('the first page and the counts are shown after an offline restart', async () => {
   const { app } = await openWithLongHistory('/rep/proposals');
   await screen.findByText('250 in total');
@@ -111,4 +120,15 @@ test("the editor's search finds a proposal from beyond the first page", async ()
   await fillField('Search by product or brand', 'tile 240');
 
   expect(await screen.findByText('Tile 240')).toBeOnTheScreen();
+});
+
+test("offline, the editor's search says that it could not cover the history", async () => {
+  const { app } = await openWithLongHistory('/rep/projects/bulk-0/propose');
+  await screen.findByText('Show all');
+  await app.goOffline();
+  await pressControl('Show all');
+
+  await fillField('Search by product or brand', 'tile 240');
+
+  expect(await screen.findByText(/We can’t reach the server/)).toBeOnTheScreen();
 });
