@@ -90,6 +90,7 @@ export function AttachmentSheet({
             label={t('media.attachments.moveEarlier')}
             isDisabled={index === 0}
             onPress={() => editor.move(storagePath, index - 1)}
+            style={styles.moveButton}
           />
           <Button
             variant="outline"
@@ -98,6 +99,7 @@ export function AttachmentSheet({
             label={t('media.attachments.moveLater')}
             isDisabled={index === total - 1}
             onPress={() => editor.move(storagePath, index + 1)}
+            style={styles.moveButton}
           />
         </FieldRow>
       )}
@@ -115,5 +117,6 @@ export function AttachmentSheet({
 }
 
 const styles = StyleSheet.create({
+  moveButton: { flexGrow: 1 },
   preview: { height: 200, borderRadius: radius.lg },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +15,9 @@ import { AttachmentSourceSheet } from './AttachmentSourceSheet';
 import { AttachmentTile } from './AttachmentTile';
 import { PickerNotices } from './PickerNotices';
 
+/** Above this text size, a file's name and kind need the tile of a three-column grid. */
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.1;
+
 interface AttachmentsFieldProps {
   editor: AttachmentEditor;
   label: string;
@@ -25,11 +28,13 @@ interface AttachmentsFieldProps {
 export function AttachmentsField({ editor, label, hasKinds = false }: AttachmentsFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
   const [selectedPath, setSelectedPath] = useState<string | null>(null);
   const { attachments, error, isPreparing } = editor;
   const selected = attachments.find(({ item }) => item.storagePath === selectedPath);
   const addLabel = t(hasKinds ? 'media.attachments.add' : 'media.attachments.addImages');
+  const cellStyle = [styles.cell, fontScale > MAX_FOUR_COLUMN_FONT_SCALE && styles.wideCell];
 
   function getName(attachment: Attachment): string {
     return (
@@ -49,7 +54,7 @@ export function AttachmentsField({ editor, label, hasKinds = false }: Attachment
         {attachments.map((attachment) => {
           const { storagePath, kind } = attachment.item;
           return (
-            <View key={storagePath} style={styles.cell}>
+            <View key={storagePath} style={cellStyle}>
               <AttachmentTile
                 attachment={attachment}
                 name={getName(attachment)}
@@ -61,7 +66,7 @@ export function AttachmentsField({ editor, label, hasKinds = false }: Attachment
           );
         })}
         {attachments.length < editor.maxCount && (
-          <View style={styles.cell}>
+          <View style={cellStyle}>
             <Touchable
               aria-label={isPreparing ? t('media.attachments.preparing') : addLabel}
               disabled={isPreparing}
@@ -102,6 +107,7 @@ export function AttachmentsField({ editor, label, hasKinds = false }: Attachment
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
   cell: { width: '25%', padding: spacing.xs },
+  wideCell: { width: '33.3%' },
   addTile: {
     aspectRatio: 1,
     alignItems: 'center',

@@ -40,7 +40,7 @@ export function AllowanceCard({ projectId }: { projectId: string }): ReactNode {
     <View style={[styles.card, { backgroundColor: colors.pointsTint }]}>
       {figures.map(({ label, value }) => (
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-          <Typography variant="caption" tone="points" align="center">
+          <Typography variant="caption" tone="points" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Typography>
           <Typography variant="bodyStrong" tone="points" align="center" isTabular>

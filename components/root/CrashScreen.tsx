@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { MessageScreen } from '@/components/layout/MessageScreen';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -19,13 +20,15 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider preference="system">
-        <MessageScreen
-          icon="construct-outline"
-          tone="danger"
-          title={i18n.t('auth.crash.title')}
-          message={i18n.t('auth.crash.message')}
-          action={{ label: i18n.t('common.retry'), onPress: () => void retry() }}
-        />
+        <SafeAreaProvider>
+          <MessageScreen
+            icon="construct-outline"
+            tone="danger"
+            title={i18n.t('auth.crash.title')}
+            message={i18n.t('auth.crash.message')}
+            action={{ label: i18n.t('common.retry'), onPress: () => void retry() }}
+          />
+        </SafeAreaProvider>
       </ThemeProvider>
     </I18nextProvider>
   );

@@ -42,6 +42,7 @@ export function KeyValueRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { maxWidth: '52%' },
-  value: { flex: 1 },
+  // The label wraps first, so that an amount stays on one line.
+  label: { flex: 1 },
+  value: { maxWidth: '70%' },
 });

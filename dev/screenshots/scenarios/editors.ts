@@ -77,6 +77,12 @@ const crash = { ...newProject, screen: 'crash', expectedError: 'datePicker.shoul
 
 export const scenarios: Scenario[] = [
   ...withGenericStates(editProject),
+  {
+    ...editProject,
+    screen: 'project-editor-files',
+    state: 'content',
+    steps: (app) => app.scrollTo(app.t('projectEditor.media.title')),
+  },
   { ...editProject, screen: 'project-editor-materials', state: 'content', steps: (app) => app.scrollBy(700) },
   { ...editProject, state: 'budget', steps: (app) => app.scrollTo(app.t('projectEditor.budget.title')) },
   { ...editProject, state: 'preferences', steps: (app) => app.scrollBy(5000) },
