@@ -1,4 +1,4 @@
-import { doc, updateDoc } from 'firebase/firestore';
+import { doc, getDoc, updateDoc } from 'firebase/firestore';
 
 import type { CallableInput } from '@/domain/callables';
 import { userSchema, type User } from '@/domain/user';
@@ -28,12 +28,17 @@ export function createUserSource(userId: string): Source<User | null> {
   return createDocumentSource(`users/${userId}`, userSchema);
 }
 
+/**
+ * Waits for the profile's first snapshot before it writes. If the write is acknowledged first, Firestore discards
+ * that snapshot as outdated and reports the profile as missing, on which the route guards leave the screen.
+ */
 export function updateUser(
   { firestore }: FirebaseClient,
   userId: string,
   changes: UserChanges,
 ): Promise<void> {
-  return awaitWrite(updateDoc(doc(firestore, 'users', userId), changes));
+  const reference = doc(firestore, 'users', userId);
+  return awaitWrite(getDoc(reference).then(() => updateDoc(reference, changes)));
 }
 
 export async function createProfile(
