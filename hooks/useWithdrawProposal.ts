@@ -20,10 +20,7 @@ export function useWithdrawProposal(): AsyncAction<[Proposal]> {
   const { data: sentProposals } = useOngoingProposals();
 
   function describeWithdrawal(proposal: Proposal): string {
-    const refundText =
-      proposal.refundedAt === null
-        ? t('myProposals.withdraw.refund', { count: proposal.pointsSpent })
-        : t('myProposals.withdraw.alreadyRefunded');
+    const refundText = t('myProposals.withdraw.refund', { count: proposal.pointsSpent });
     if (sentProposals === undefined || !isProposalProjectOpen(proposal)) return refundText;
     const remainingText = t('myProposals.withdraw.remaining', {
       remaining: getRemainingProposalCount(sentProposals, proposal.projectId),

@@ -57,6 +57,7 @@ export function ProposalDetail({ project, assessed, loadable, onBlocked }: Propo
   const closeSheet = (): void => setOpenSheet(null);
   const menuActions: (ServerSheetAction | false)[] = [
     isAccepted &&
+      project.status !== 'cancelled' &&
       proposal.options.length > 0 && {
         label: t('proposals.accept.changeOption'),
         caption: proposal.acceptedOption ?? undefined,

@@ -176,6 +176,17 @@ test.each([
   expect(screen.queryByText('Change option')).not.toBeOnTheScreen();
 });
 
+test('the menu of a proposal in a cancelled project has no Change option', async () => {
+  const proposal = await createProposalWithStatus(server, 'accepted', { options: ['Moss'] });
+  await closeAsDesigner(proposal.project, 'cancelled');
+  await renderProposalDetail(proposal);
+
+  await pressControl('More actions');
+
+  await screen.findByText('Report this proposal');
+  expect(screen.queryByText('Change option')).not.toBeOnTheScreen();
+});
+
 test('in a cancelled project, Accept is disabled and says why', async () => {
   const proposal = await createProposal(server);
   await closeAsDesigner(proposal.project, 'cancelled');
