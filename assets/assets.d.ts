@@ -1,5 +1,5 @@
 /** Metro turns an imported image or font into the id of a bundled asset. */
-declare module '*.jpg' {
+declare module '*.webp' {
   const assetId: number;
   export default assetId;
 }

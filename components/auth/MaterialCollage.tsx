@@ -3,12 +3,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import blackMarble from '@/assets/materials/black-marble.jpg';
-import encaustic from '@/assets/materials/encaustic.jpg';
-import pennyMosaic from '@/assets/materials/penny-mosaic.jpg';
-import terracotta from '@/assets/materials/terracotta.jpg';
-import terrazzo from '@/assets/materials/terrazzo.jpg';
-import whiteMarble from '@/assets/materials/white-marble.jpg';
+import blackMarble from '@/assets/materials/black-marble.webp';
+import encaustic from '@/assets/materials/encaustic.webp';
+import pennyMosaic from '@/assets/materials/penny-mosaic.webp';
+import terracotta from '@/assets/materials/terracotta.webp';
+import terrazzo from '@/assets/materials/terrazzo.webp';
+import whiteMarble from '@/assets/materials/white-marble.webp';
 import { SWATCHES } from '@/constants/swatches';
 import { useTheme } from '@/contexts/ThemeContext';
 import { radius, spacing } from '@/theme/tokens';

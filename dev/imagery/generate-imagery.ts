@@ -4,7 +4,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { PDFDocument } from 'pdf-lib';
 import { runScript } from '../cli/run-script';
 import { writeIcons } from './icons';
-import { writeJpeg } from './image-file';
+import { writeImageFile } from './image-file';
 import { IMAGES, type ImageDefinition } from './image-list';
 
 const SEED_IMAGE_DIRECTORY = 'dev/seed/images';
@@ -14,9 +14,9 @@ const A4_LANDSCAPE_POINTS = { width: 842, height: 595 };
 
 async function writeImage({ name, longEdge, assetPath, render }: ImageDefinition): Promise<void> {
   const image = render();
-  await writeJpeg(image, `${SEED_IMAGE_DIRECTORY}/${name}.jpg`, longEdge);
-  await writeJpeg(image, `${SEED_IMAGE_DIRECTORY}/${name}.thumb.jpg`, THUMBNAIL_LONG_EDGE);
-  if (assetPath) await writeJpeg(image, `assets/${assetPath}.jpg`, ASSET_LONG_EDGE);
+  await writeImageFile(image, `${SEED_IMAGE_DIRECTORY}/${name}`, 'jpg', longEdge);
+  await writeImageFile(image, `${SEED_IMAGE_DIRECTORY}/${name}.thumb`, 'jpg', THUMBNAIL_LONG_EDGE);
+  if (assetPath) await writeImageFile(image, `assets/${assetPath}`, 'webp', ASSET_LONG_EDGE);
   console.log(`Rendered ${name}`);
 }
 

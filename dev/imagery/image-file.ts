@@ -20,11 +20,19 @@ export function createImage(
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
-export async function writeJpeg(image: Sharp, outputPath: string, longEdge: number): Promise<void> {
-  await mkdir(path.dirname(outputPath), { recursive: true });
-  await image
-    .clone()
-    .resize(longEdge, longEdge, { fit: 'inside' })
-    .jpeg({ quality: 80, mozjpeg: true })
-    .toFile(outputPath);
+const ENCODERS = {
+  jpg: (image: Sharp): Sharp => image.jpeg({ quality: 80, mozjpeg: true }),
+  webp: (image: Sharp): Sharp => image.webp({ quality: 78, effort: 6 }),
+};
+
+/** Writes `{basePath}.{extension}`. */
+export async function writeImageFile(
+  image: Sharp,
+  basePath: string,
+  extension: keyof typeof ENCODERS,
+  longEdge: number,
+): Promise<void> {
+  await mkdir(path.dirname(basePath), { recursive: true });
+  const resizedImage = image.clone().resize(longEdge, longEdge, { fit: 'inside' });
+  await ENCODERS[extension](resizedImage).toFile(`${basePath}.${extension}`);
 }
