@@ -68,7 +68,7 @@ export function EarlierProposals({
               <EarlierProposalRow key={proposal.id} proposal={proposal} onSelect={selectProposal} />
             ))}
           </View>
-          {proposals.length > suggestions.length && (
+          {reusable.length > suggestions.length && (
             <Button
               variant="tinted"
               size="compact"
