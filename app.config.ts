@@ -14,7 +14,7 @@ const SAVE_PHOTOS_PROMPT = 'Gyeol saves the image you choose to your photos.';
 const config: ExpoConfig = {
   name: 'Gyeol',
   slug: 'gyeol',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'gyeol',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
