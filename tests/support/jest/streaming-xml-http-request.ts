@@ -16,7 +16,8 @@ export class StreamingXmlHttpRequest {
   private responseHeaders: IncomingHttpHeaders = {};
 
   open(method: string, url: string) {
-    this.clientRequest = request(url, { method });
+    // The emulator closes a connection after some responses without saying so, and a request that reuses it fails.
+    this.clientRequest = request(url, { method, agent: false });
     this.clientRequest.on('error', () => this.reportFailure());
     this.clientRequest.on('response', (response) => {
       this.status = response.statusCode ?? 0;
