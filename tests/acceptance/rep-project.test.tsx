@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { getReceivedMails } from '@/dev/emulators/emulator-api';
 import { renderApp } from '@/tests/support/app/render-app';
 import { fillField, pressControl } from '@/tests/support/app/user-actions';
 import { createDesigner, createRep, type TestAccount } from '@/tests/support/server/accounts';
@@ -134,4 +135,18 @@ test('a report reaches the back office with its reason and details', async () =>
   expect(await getAllReports(server)).toMatchObject([
     { targetType: 'project', targetId: project.id, reason: 'spam', details: 'It advertises a course.' },
   ]);
+});
+
+test('a report is e-mailed to the operator', async () => {
+  const project = await createOpenProject(server);
+  await openProject(await createRep(server), project.id);
+  await pressControl('Report this project');
+  await pressControl('Spam or advertising', 'radio');
+
+  await pressControl('Send report');
+
+  await waitFor(async () => {
+    const mails = await getReceivedMails(server.bindings.config.operatorEmail);
+    expect(mails.filter(({ text }) => text.includes(`projects/${project.id}`))).toHaveLength(1);
+  });
 });

@@ -1,11 +1,12 @@
 import { HOUR_MS } from '@/domain/calendar-date';
 import { getErrorCode } from '@/domain/errors';
 import { handleProposalChange } from '@/functions/src/proposals/handle-proposal-change';
+import { createReport } from '@/functions/src/reports/create-report';
 import { settleRecharge } from '@/functions/src/wallet/settle-recharge';
 import { applyEdit, applyRechargeStatus, createRecharge } from '@/tests/support/server/arrangements';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import { buildMediaItem, createOpenProject, createProposal } from '@/tests/support/server/marketplace';
-import { getInboxEntries, getProject, getWalletBalance } from '@/tests/support/server/queries';
+import { getAllReports, getInboxEntries, getProject, getWalletBalance } from '@/tests/support/server/queries';
 import { createTestServer, type TestServer } from '@/tests/support/server/test-server';
 
 let server: TestServer;
@@ -95,12 +96,21 @@ describe('with SMTP down', () => {
     expect(await getWalletBalance(server, rep.id)).toBe(100);
   });
 
+  test('a report is still stored', async () => {
+    jest.spyOn(server.bindings.mailer, 'sendMail').mockRejectedValue(OUTAGE);
+    const { id, designer } = await createProposal(server);
+
+    await designer.call(createReport, { targetType: 'proposal', targetId: id, reason: 'spam', details: '' });
+
+    expect(await getAllReports(server)).toMatchObject([{ targetId: id }]);
+  });
+
   test("the trigger fails without the server's message, so that it is retried", async () => {
     const { entryId } = await requestDuringOutage();
 
     await expect(settleRecharge(server, entryId)).rejects.toHaveProperty(
       'message',
-      `The operator was not e-mailed about entry ${entryId}.`,
+      `The operator was not e-mailed about ledger/${entryId}.`,
     );
   });
 
@@ -109,7 +119,9 @@ describe('with SMTP down', () => {
 
     await settleRecharge(server, entryId).catch(getErrorCode);
 
-    expect(errorLogs).toEqual([['mailOperator failed', { entryId, ...LOGGED_ERROR }]]);
+    expect(errorLogs).toEqual([
+      ['mailOperator failed', { documentPath: `ledger/${entryId}`, ...LOGGED_ERROR }],
+    ]);
   });
 
   test('the retry e-mails the operator', async () => {

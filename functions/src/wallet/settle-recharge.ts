@@ -1,13 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import { Timestamp } from 'firebase-admin/firestore';
 
 import { formatKrw, formatNumber } from '@/domain/money';
 import { LEDGER_STATUSES, ledgerStatusSchema, type LedgerStatus } from '@/domain/wallet';
 
 import type { ServerContext } from '../core/context';
-import { logFailure } from '../core/log-failure';
 import { readDocuments } from '../core/reads';
 import type { StoredLedgerEntry } from '../core/stored-schemas';
+import { mailOperator } from '../mail/mail-operator';
 import { notifyUsers } from '../notifications/notify-users';
 import { getRecipientCollection, isActiveRecipient } from '../notifications/recipients';
 import { postLedgerEntry } from './post-ledger-entry';
@@ -51,31 +50,21 @@ function reconcileRecharge(context: ServerContext, entryId: string): Promise<Sto
   });
 }
 
-/** Throws when the mail server fails, so that the trigger is retried. */
-async function mailOperator(context: ServerContext, entry: StoredLedgerEntry): Promise<void> {
-  const { mailer, config } = context.bindings;
+async function mailRechargeRequest(context: ServerContext, entry: StoredLedgerEntry): Promise<void> {
   const price = formatKrw(entry.priceKrw ?? 0);
   const transferCode = entry.transferCode ?? '';
-  try {
-    await mailer.sendMail({
-      to: config.operatorEmail,
-      subject: `Recharge request ${transferCode}: ${price}`,
-      text: [
-        `Company: ${entry.repCompany ?? ''}`,
-        `Points: ${formatNumber(entry.amount)}`,
-        `Price: ${price}`,
-        `Transfer code: ${transferCode}`,
-        '',
-        `When the transfer arrives, set the status of ledger/${entry.id} to "confirmed".`,
-        'To refuse the request, set it to "rejected".',
-      ].join('\n'),
-    });
-  } catch (error) {
-    logFailure('mailOperator', error, { entryId: entry.id });
-    throw new Error(`The operator was not e-mailed about entry ${entry.id}.`);
-  }
-  const operatorMailedAt = Timestamp.fromMillis(context.clock.now());
-  await context.collections.ledger.doc(entry.id).update({ operatorMailedAt });
+  await mailOperator(context, context.collections.ledger.doc(entry.id), {
+    subject: `Recharge request ${transferCode}: ${price}`,
+    lines: [
+      `Company: ${entry.repCompany ?? ''}`,
+      `Points: ${formatNumber(entry.amount)}`,
+      `Price: ${price}`,
+      `Transfer code: ${transferCode}`,
+      '',
+      `When the transfer arrives, set the status of ledger/${entry.id} to "confirmed".`,
+      'To refuse the request, set it to "rejected".',
+    ],
+  });
 }
 
 export async function settleRecharge(context: ServerContext, entryId: string): Promise<void> {
@@ -83,7 +72,7 @@ export async function settleRecharge(context: ServerContext, entryId: string): P
   if (entry?.cancelledAt !== null) return;
 
   if (entry.status === 'pending') {
-    if (entry.operatorMailedAt === null) await mailOperator(context, entry);
+    if (entry.operatorMailedAt === null) await mailRechargeRequest(context, entry);
     return;
   }
   await notifyUsers(context, [
