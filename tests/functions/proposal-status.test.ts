@@ -183,6 +183,22 @@ describe('acceptProposal', () => {
     await expect(acceptAsDesigner(proposal)).rejects.toHaveProperty('code', 'closed');
   });
 
+  test('changes the option of an accepted proposal of a completed project', async () => {
+    const proposal = await createProposalWithStatus(server, 'accepted', { options: ['Matt', 'Gloss'] });
+    await applyClosure(server, proposal.project, 'completed');
+
+    await acceptWithOption(proposal, 'Gloss');
+
+    expect(await getProposal(server, proposal.id)).toMatchObject({ acceptedOption: 'Gloss' });
+  });
+
+  test('refuses to change the option of an accepted proposal of a cancelled project', async () => {
+    const proposal = await createProposalWithStatus(server, 'accepted', { options: ['Matt', 'Gloss'] });
+    await applyClosure(server, proposal.project, 'cancelled');
+
+    await expect(acceptWithOption(proposal, 'Gloss')).rejects.toHaveProperty('code', 'closed');
+  });
+
   test('refuses a proposal whose category was removed while it was hidden', async () => {
     const proposal = await createProposal(server);
     await applyBlock(server, proposal);

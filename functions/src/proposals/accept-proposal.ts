@@ -47,10 +47,6 @@ export const acceptProposal = defineTransactionCallable('acceptProposal', 'desig
     if (acceptedOption !== null && !proposal.options.includes(acceptedOption)) {
       throw new CodedError('invalid-input', `acceptedOption is not an option of proposal ${proposalId}.`);
     }
-    if (proposal.status === 'accepted') {
-      transaction.update(proposals.doc(proposalId), { acceptedOption });
-      return null;
-    }
 
     const { projectId, category } = proposal;
     const [project, stats] = await readDocuments(reader, [
@@ -60,6 +56,11 @@ export const acceptProposal = defineTransactionCallable('acceptProposal', 'desig
     if (project === null || stats === null || project.status === 'cancelled') {
       throw new CodedError('closed', `Project ${projectId} is cancelled.`);
     }
+    if (proposal.status === 'accepted') {
+      transaction.update(proposals.doc(proposalId), { acceptedOption });
+      return null;
+    }
+
     if (!project.categories.includes(category)) {
       throw new CodedError('category-unavailable', `Project ${projectId} has no category ${category}.`);
     }
