@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit';
 import {
   collection,
   getCountFromServer,
@@ -21,6 +22,8 @@ import type { Source, SourceContext, SourceObserver } from '@/services/subscript
 
 export const SENT_PAGE_SIZE = 100;
 
+/** One change reaches both listeners of `listenToStageCounts` within this time, and is counted once. */
+const COUNT_DEBOUNCE_MS = 20;
 const NOT_HIDDEN = where('hiddenByBlock', '==', false);
 /** `hasReachedStage`, as query filters. */
 const STAGE_FILTERS: Record<ProposalStage, QueryConstraint[]> = {
@@ -94,10 +97,12 @@ function listenToStageCounts(
     }
   }
 
+  const scheduleCount = debounce(() => void reportCounts(), COUNT_DEBOUNCE_MS);
   const stopFunctions = [createSentProposalsSource(repId), createOngoingProposalsSource(repId)].map(
-    (source) => source.listen(context, { ...observer, onData: () => void reportCounts() }),
+    (source) => source.listen(context, { ...observer, onData: scheduleCount }),
   );
   return () => {
+    scheduleCount.cancel();
     latestRequest = null;
     for (const stopListener of stopFunctions) stopListener();
   };
