@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { router, type Href } from 'expo-router';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 
 import { clearFirestore } from '@/dev/emulators/emulator-api';
+import { getSeoulDate } from '@/domain/calendar-date';
 import type { PushMessage } from '@/services/bindings';
 import { createPreferencesStore, type Preferences } from '@/stores/preferences-store';
 import { createSessionStore } from '@/stores/session-store';
@@ -33,6 +35,8 @@ interface RenderAppOptions extends LaunchOptions {
   projectId?: string;
 }
 
+const MIDNIGHT_MARGIN_MS = 60_000;
+
 let runningProcess: AppProcess | undefined;
 
 function getRunningProcess() {
@@ -45,6 +49,11 @@ async function stopApp() {
   runningProcess = undefined;
 }
 
+/** The app and a test's assertions each read the Seoul date, so a test must not span midnight. */
+async function waitUntilDateIsStable() {
+  while (getSeoulDate(Date.now()) !== getSeoulDate(Date.now() + MIDNIGHT_MARGIN_MS)) await delay(1000);
+}
+
 configure({ asyncUtilTimeout: 20_000 });
 // Firestore logs each connection that a test cuts.
 setLogLevel('silent');
@@ -52,6 +61,7 @@ setLogLevel('silent');
 beforeEach(async () => {
   // Snapshots arrive from a real server at any time, so React cannot expect every update inside act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await waitUntilDateIsStable();
   await clearFirestore();
 });
 afterEach(stopApp);
