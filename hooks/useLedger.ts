@@ -1,10 +1,8 @@
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { LedgerEntry, LedgerType } from '@/domain/wallet';
-import { createLedgerSource } from '@/repositories/ledger';
+import { createLedgerSource, LEDGER_PAGE_SIZE } from '@/repositories/ledger';
 
 import { usePagedSubscription, type PagedLoadable } from './usePagedSubscription';
-
-const LEDGER_PAGE_SIZE = 30;
 
 /** The signed-in rep's entries of `type`, or all of them, newest first. */
 export function useLedger(type: LedgerType | null): PagedLoadable<LedgerEntry> {

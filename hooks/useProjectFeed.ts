@@ -4,13 +4,11 @@ import { useCurrentUser } from '@/contexts/SessionContext';
 import { isProjectVisibleToRep, type FeedFilter } from '@/domain/feed';
 import type { Project } from '@/domain/project';
 import { createBlocksSource } from '@/repositories/blocks';
-import { createFeedSource } from '@/repositories/feed-index';
+import { createFeedSource, FEED_PAGE_SIZE } from '@/repositories/feed-index';
 
 import { withData } from './loadable';
 import { usePagedSubscription, type PagedLoadable } from './usePagedSubscription';
 import { useSubscription } from './useSubscription';
-
-const FEED_PAGE_SIZE = 12;
 
 /** The open projects for the signed-in rep: own regions first, then newest first. */
 export function useProjectFeed(filter: FeedFilter): PagedLoadable<Project> {

@@ -19,6 +19,8 @@ import type { Source, SourceContext, SourceObserver } from '@/services/subscript
 import { createBlocksSource } from './blocks';
 import { createFeedProjectLoader } from './feed-projects';
 
+export const FEED_PAGE_SIZE = 12;
+
 interface FeedQuery {
   rep: FeedRep;
   filter: FeedFilter;

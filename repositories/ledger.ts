@@ -7,6 +7,8 @@ import type { FirebaseClient } from '@/services/firebase/client';
 import { createPageSource, createQuerySource } from '@/services/subscriptions/firestore-sources';
 import type { Source } from '@/services/subscriptions/source';
 
+export const LEDGER_PAGE_SIZE = 30;
+
 /** Newest first. A `null` type selects every entry. */
 export function createLedgerSource(
   repId: string,

@@ -19,6 +19,7 @@ import { withCodedError } from '@/services/firebase/errors';
 import { createPageSource, createQuerySource } from '@/services/subscriptions/firestore-sources';
 import type { Source } from '@/services/subscriptions/source';
 
+export const INBOX_PAGE_SIZE = 30;
 const WRITE_BATCH_SIZE = 400;
 
 function buildUnreadQuery(firestore: Firestore, userId: string, maxCount: number): Query {

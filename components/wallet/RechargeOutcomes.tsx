@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { formatNumber } from '@/domain/money';
 import { getRechargeState, type LedgerEntry } from '@/domain/wallet';
 import { useLedger } from '@/hooks/useLedger';
+import { formatNotificationText } from '@/locales/notification-text';
 
 /** Says which of `entryIds` the operator has confirmed or rejected, in the words of its notification. */
 export function RechargeOutcomes({ entryIds }: { entryIds: readonly string[] }): ReactNode {
@@ -19,13 +19,16 @@ function OutcomeNotice({ entry }: { entry: LedgerEntry }): ReactNode {
   const state = getRechargeState(entry);
   if (state === 'pending' || state === 'cancelled') return null;
 
-  const textKey = `notificationText.recharge_${state}` as const;
+  const { title, body } = formatNotificationText(t, {
+    event: `recharge_${state}`,
+    textParameters: { count: entry.amount },
+  });
   return (
     <Notice
       tone={state === 'rejected' ? 'danger' : 'primary'}
       icon={state === 'rejected' ? 'close-circle-outline' : 'checkmark-circle-outline'}
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.body`, { count: entry.amount, countText: formatNumber(entry.amount) })}
+      title={title}
+      message={body}
     />
   );
 }

@@ -3,8 +3,8 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { HOUR_MS } from '@/domain/calendar-date';
 import { getErrorCode } from '@/domain/errors';
 import { defineProjectFunctions } from '@/functions/src/projects/definitions';
-import { closeProject } from '@/functions/src/projects/close-project';
 import { createRep } from '@/tests/support/server/accounts';
+import { closeAsDesigner } from '@/tests/support/server/arrangements';
 import { captureErrorLogs } from '@/tests/support/server/error-logs';
 import { createOpenProject, createProposal } from '@/tests/support/server/marketplace';
 import { getWalletBalance } from '@/tests/support/server/queries';
@@ -75,8 +75,8 @@ test('deliveries end once the pushes are over an hour old', async () => {
 });
 
 test('a refund does not wait for the gateway', async () => {
-  const { designer, project, rep } = await createProposal(server);
-  await designer.call(closeProject, { projectId: project.id, status: 'cancelled' });
+  const { project, rep } = await createProposal(server);
+  await closeAsDesigner(project, 'cancelled');
 
   await deliverProjectEvent(project.id).catch(getErrorCode);
 

@@ -67,6 +67,7 @@ export async function routeProject(
       textParameters: { projectTitle: project.title, count },
     },
   ]);
+  // A recorded audience is not routed again, so recording it now would stop a retry from sending these pushes.
   if (repResult.hasPendingPushes || designerResult.hasPendingPushes) return;
   await statsReference.update({ routedAudience: audience });
 }

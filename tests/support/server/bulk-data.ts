@@ -11,6 +11,8 @@ import { createTestServer, getEmulatorServer, type TestServer } from './test-ser
 const BATCH_SIZE = 500;
 const MINUTE_MS = 60_000;
 
+export type StoredDocument = [path: string, fields: object];
+
 /**
  * A server whose Firestore project has the rules but no triggers, which the emulator would run one at a time for
  * thousands of documents. The app can sign in to its accounts: pass its `projectId` to `renderApp`.
@@ -19,7 +21,7 @@ export function createBulkDataServer(): TestServer {
   return { ...createTestServer(), auth: getEmulatorServer().auth };
 }
 
-export async function writeDocuments(server: TestServer, documents: [path: string, fields: object][]) {
+export async function writeDocuments(server: TestServer, documents: StoredDocument[]) {
   for (const batchDocuments of chunk(documents, BATCH_SIZE)) {
     const batch = server.firestore.batch();
     for (const [path, fields] of batchDocuments) batch.set(server.firestore.doc(path), fields);
@@ -43,7 +45,7 @@ export async function createOpenProjects(
   getFields: (index: number) => Partial<Project> = () => ({}),
 ) {
   const nowMs = Date.now();
-  const documents = range(count).flatMap((index): [string, object][] => {
+  const documents = range(count).flatMap((index): StoredDocument[] => {
     const publishedAt = new Date(nowMs - index * MINUTE_MS);
     const times = { publishedAt, updatedAt: publishedAt };
     const project = {
@@ -66,7 +68,7 @@ export async function createOpenProjects(
 /** Creates spends titled "Project 0" to "Project `count` − 1", newest first. The wallet is left as it is. */
 export async function createSpendEntries(server: TestServer, repId: string, count: number) {
   const nowMs = Date.now();
-  const documents = range(count).map((index): [string, object] => {
+  const documents = range(count).map((index): StoredDocument => {
     const createdAt = new Date(nowMs - index * MINUTE_MS);
     const entry = { repId, type: 'spend', amount: -10, balanceAfter: index * 10, status: 'confirmed' };
     return [
@@ -80,7 +82,7 @@ export async function createSpendEntries(server: TestServer, repId: string, coun
 /** Creates read inbox entries about "Project 0" to "Project `count` − 1", newest first. */
 export async function createInboxEntries(server: TestServer, userId: string, count: number) {
   const nowMs = Date.now();
-  const documents = range(count).map((index): [string, object] => [
+  const documents = range(count).map((index): StoredDocument => [
     `notifications/bulk-${index}`,
     {
       userId,
@@ -96,6 +98,13 @@ export async function createInboxEntries(server: TestServer, userId: string, cou
   await writeDocuments(server, documents);
 }
 
+/** A proposal as Firestore stores it, sent `ageMinutes` ago. */
+export function buildProposalDocument(ageMinutes: number, overrides: Partial<Proposal>): StoredDocument {
+  const { id, likedAt, ...fields } = buildProposal(overrides);
+  const createdAt = new Date(Date.now() - ageMinutes * MINUTE_MS);
+  return [`proposals/${id}`, { ...fields, createdAt, likedAt: likedAt === null ? null : createdAt }];
+}
+
 /** Creates proposals of the products "Tile 0" to "Tile `count` − 1", newest first, each for a completed project. */
 export async function createSentProposals(
   server: TestServer,
@@ -103,18 +112,15 @@ export async function createSentProposals(
   count: number,
   getFields: (index: number) => Partial<Proposal> = () => ({}),
 ) {
-  const nowMs = Date.now();
-  const documents = range(count).map((index): [string, object] => {
-    const { id, likedAt, ...fields } = buildProposal({
+  const documents = range(count).map((index) =>
+    buildProposalDocument(index, {
       id: `bulk-${index}`,
       projectId: `closed-${index}`,
       projectStatus: 'completed',
       repId,
       productName: `Tile ${index}`,
       ...getFields(index),
-    });
-    const createdAt = new Date(nowMs - index * MINUTE_MS);
-    return [`proposals/${id}`, { ...fields, createdAt, likedAt: likedAt === null ? null : createdAt }];
-  });
+    }),
+  );
   await writeDocuments(server, documents);
 }
