@@ -77,8 +77,8 @@ export class MarketplaceModel {
 
   acceptProposal(proposal: ModelProposal, isReplacementConfirmed: boolean): Outcome {
     if (proposal.status === 'withdrawn' || this.isHidden(proposal)) return 'proposal-unavailable';
-    if (proposal.status === 'accepted') return 'ok';
     if (this.cancelledProjects.has(proposal.projectIndex)) return 'closed';
+    if (proposal.status === 'accepted') return 'ok';
     const replaced = this.findAcceptedProposal(proposal);
     if (replaced && !this.isHidden(replaced) && !isReplacementConfirmed) return 'replacement-required';
     if (replaced) replaced.status = replaced.isLiked ? 'liked' : 'viewed';
