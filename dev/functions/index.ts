@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '@/functions/src/create-functions';
@@ -8,6 +9,7 @@ import { createBaselineCallable } from './baseline-callable';
 import { DEV_SERVER_CONFIG } from './dev-config';
 import { createDevMailer } from './dev-mailer';
 import { createFakeObjectStorage } from './fake-object-storage';
+import { logRejections } from './log-rejections';
 import { createRecordingPushSender } from './recorded-pushes';
 
 const app = createEmulatorAdminApp(EMULATOR_PROJECT_ID);
@@ -19,4 +21,7 @@ const functions = createFunctions(app, () => ({
   config: DEV_SERVER_CONFIG,
 }));
 
-module.exports = { ...functions, runBaselineTransaction: createBaselineCallable(getFirestore(app)) };
+module.exports = {
+  ...mapValues(functions, logRejections),
+  runBaselineTransaction: createBaselineCallable(getFirestore(app)),
+};
