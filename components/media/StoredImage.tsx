@@ -33,20 +33,29 @@ export function StoredImage({
   const uri = useImageUri(path);
   const thumbnailUri = useImageUri(thumbnailPath);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const [failedThumbnailUri, setFailedThumbnailUri] = useState<string | null>(null);
   const isMissing = uri === null || uri === failedUri;
+  const isThumbnailMissing = !thumbnailUri || thumbnailUri === failedThumbnailUri;
   const isOffline = useIsOffline();
 
   // A signed URL is cached, so the download that failed offline has the same URI after reconnecting.
-  useEffect(() => (isOffline ? () => setFailedUri(null) : undefined), [isOffline]);
+  useEffect(() => {
+    if (!isOffline) return undefined;
+    return () => {
+      setFailedUri(null);
+      setFailedThumbnailUri(null);
+    };
+  }, [isOffline]);
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }, style]}>
-      {isMissing && !thumbnailUri && (fallback ?? <Icon name="image-outline" size={26} tone="muted" />)}
-      {thumbnailUri && thumbnailPath ? (
+      {isMissing && isThumbnailMissing && (fallback ?? <Icon name="image-outline" size={26} tone="muted" />)}
+      {thumbnailPath && !isThumbnailMissing ? (
         <Image
           source={{ uri: thumbnailUri, cacheKey: thumbnailPath }}
           recyclingKey={thumbnailPath}
           contentFit={contentFit}
+          onError={() => setFailedThumbnailUri(thumbnailUri)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

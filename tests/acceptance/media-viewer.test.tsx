@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { ICON_GLYPHS } from '@/constants/icons';
 import { getProjectPrefix, getProposalPrefix } from '@/domain/storage-paths';
 import { endLogin } from '@/repositories/auth';
 import { renderApp } from '@/tests/support/app/render-app';
@@ -62,20 +63,35 @@ test('the full-screen viewer saves the image that it shows', async () => {
   );
 });
 
-function queryFrontImages() {
-  return screen.container.queryAll(({ props }) => String(props.recyclingKey).endsWith('/front.jpg'));
+function queryImages(fileName: string) {
+  return screen.container.queryAll(({ props }) => String(props.recyclingKey).endsWith(`/${fileName}`));
 }
 
 test('an image whose download failed offline loads again after reconnecting', async () => {
   const { app } = await openProposal();
-  await waitFor(() => expect(queryFrontImages()).toHaveLength(1));
+  await waitFor(() => expect(queryImages('front.jpg')).toHaveLength(1));
   await app.goOffline();
-  for (const image of queryFrontImages()) await fireEvent(image, 'error', { nativeEvent: {} });
-  await waitFor(() => expect(queryFrontImages()).toHaveLength(0));
+  for (const image of queryImages('front.jpg')) await fireEvent(image, 'error', { nativeEvent: {} });
+  await waitFor(() => expect(queryImages('front.jpg')).toHaveLength(0));
 
   await app.goOnline();
 
-  await waitFor(() => expect(queryFrontImages()).toHaveLength(1));
+  await waitFor(() => expect(queryImages('front.jpg')).toHaveLength(1));
+});
+
+async function failDownload(fileName: string) {
+  await waitFor(() => expect(queryImages(fileName)).toHaveLength(1));
+  for (const image of queryImages(fileName)) await fireEvent(image, 'error', { nativeEvent: {} });
+}
+
+test('an image shows a placeholder icon when both it and its thumbnail fail to download', async () => {
+  const { firstImage } = await openProposal();
+
+  await failDownload('front.jpg');
+  await failDownload('front.thumb.jpg');
+
+  const glyph = String.fromCodePoint(ICON_GLYPHS['image-outline']);
+  expect(await within(firstImage).findByText(glyph, { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 /** Opens a project whose only file is the PDF `평면도 1층 #2.PDF`. */
