@@ -108,3 +108,13 @@ export function calculateQuote(pricing: Pricing, requirement: Requirement | null
   if (orderQuantity === null) return { pricePerM2, orderQuantity, ...UNKNOWN_AMOUNTS };
   return { pricePerM2, orderQuantity: Number(orderQuantity), ...calculateAmounts(pricing, orderQuantity) };
 }
+
+/** Why a quote with this `orderQuantity` has no `totalAmount`. */
+export function getMissingTotalReason(
+  requirement: Requirement | null,
+  orderQuantity: number | null,
+): 'quantity' | 'tooLarge' | 'countUnit' | 'coverage' {
+  if (requirement === null) return 'quantity';
+  if (orderQuantity !== null) return 'tooLarge';
+  return requirement.unit === 'ea' ? 'countUnit' : 'coverage';
+}

@@ -14,7 +14,7 @@ import { Typography } from '@/components/ui/Typography';
 import type { Attachment } from '@/domain/attachment';
 import { LIMITS } from '@/domain/limits';
 import { formatKrw, formatNumber } from '@/domain/money';
-import { calculateQuote } from '@/domain/pricing';
+import { calculateQuote, getMissingTotalReason } from '@/domain/pricing';
 import { getRequirement } from '@/domain/project';
 import type { ProposalFields } from '@/domain/proposal-form';
 import { useQuoteText } from '@/hooks/useQuoteText';
@@ -54,7 +54,8 @@ export function SendConfirmationSheet({
   const quoteText = useQuoteText();
   const today = useToday();
   const { category } = fields;
-  const { totalAmount } = calculateQuote(fields, getRequirement(project, category));
+  const requirement = getRequirement(project, category);
+  const { orderQuantity, totalAmount } = calculateQuote(fields, requirement);
   const totalLabel = t(fields.deliveryFee === null ? 'quotes.totalWithoutDelivery' : 'quotes.total');
   const proposalCount = project.proposalCountByCategory[category] ?? 0;
   const competitionKey = proposalCount === 0 ? 'noCompetitors' : 'competitors';
@@ -101,6 +102,13 @@ export function SendConfirmationSheet({
           )}
         </View>
       </View>
+      {requirement !== null && totalAmount === null && (
+        <Notice
+          tone="warning"
+          title={t('proposalEditor.confirm.notComparable')}
+          message={t(`quotes.noTotal.${getMissingTotalReason(requirement, orderQuantity)}`)}
+        />
+      )}
       {project.acceptedCategories.includes(category) && (
         <Notice tone="warning" message={t('proposalEditor.confirm.accepted')} />
       )}

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { Typography } from '@/components/ui/Typography';
 import { formatKrw } from '@/domain/money';
-import { calculateQuote, type Pricing, type Requirement } from '@/domain/pricing';
+import { calculateQuote, getMissingTotalReason, type Pricing, type Requirement } from '@/domain/pricing';
 import { useQuoteText } from '@/hooks/useQuoteText';
 
 interface QuoteBreakdownProps {
@@ -85,13 +85,4 @@ export function QuoteBreakdown({
       {children}
     </SectionCard>
   );
-}
-
-function getMissingTotalReason(
-  requirement: Requirement | null,
-  orderQuantity: number | null,
-): 'quantity' | 'tooLarge' | 'countUnit' | 'coverage' {
-  if (requirement === null) return 'quantity';
-  if (orderQuantity !== null) return 'tooLarge';
-  return requirement.unit === 'ea' ? 'countUnit' : 'coverage';
 }

@@ -173,6 +173,23 @@ test('the confirmation names the competition, an acceptance, a past end date and
   expect(screen.getByText('Proposal 1 of 3 for this project · 2 left after it')).toBeOnTheScreen();
 });
 
+test('the confirmation warns that a box price without a coverage cannot be compared', async () => {
+  await openEditor({ quantityRequirements: buildTileRequirements() });
+
+  await pressControl('Send');
+
+  expect(await screen.findByText('The designer can’t compare this quote')).toBeOnTheScreen();
+});
+
+test('the confirmation has no warning about the total when the project gives no quantity', async () => {
+  await openEditor({ quantityRequirements: {} });
+
+  await pressControl('Send');
+
+  await screen.findByText('Send this proposal?');
+  expect(screen.queryByText('The designer can’t compare this quote')).toBeNull();
+});
+
 test('an earlier proposal is sent again, with its image and a new price and date, within 6 taps', async () => {
   const rep = await createRep(server);
   const imagePaths = [`users/${rep.id}/proposals/earlier/tile.jpg`];
