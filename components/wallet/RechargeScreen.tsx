@@ -1,18 +1,21 @@
-import { difference, union } from 'es-toolkit';
+import { difference, sumBy, union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { RowSkeleton } from '@/components/ui/ContentSkeletons';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { getRechargeState } from '@/domain/wallet';
 import { combineLoadables } from '@/hooks/loadable';
+import { useLedger } from '@/hooks/useLedger';
 import { useMarketplaceSettings } from '@/hooks/useMarketplaceSettings';
 import { usePendingRecharges } from '@/hooks/usePendingRecharges';
 
+import { CreditedStep } from './CreditedStep';
 import { PackageStep } from './PackageStep';
 import { RechargeFrame } from './RechargeFrame';
 import { RechargeOutcomes } from './RechargeOutcomes';
 import { TransferStep } from './TransferStep';
 
-/** Shows the transfer details while a recharge is pending, and otherwise the packages. */
+/** Shows the transfer details while a recharge is pending, then the credited points, and otherwise the packages. */
 export function RechargeScreen(): ReactNode {
   const pendingRecharges = usePendingRecharges();
   const marketplaceSettings = useMarketplaceSettings();
@@ -27,6 +30,11 @@ export function RechargeScreen(): ReactNode {
   const endedIds = difference(shownIds, pendingIds);
   const notice = endedIds.length > 0 && <RechargeOutcomes entryIds={endedIds} />;
 
+  const { data: recharges = [] } = useLedger('recharge');
+  const endedEntries = recharges.filter(({ id }) => endedIds.includes(id));
+  const isCredited =
+    endedEntries.length > 0 && endedEntries.every((entry) => getRechargeState(entry) === 'confirmed');
+
   function handleRequested(): void {
     setIsRequestingAnother(false);
     setShownIds([]);
@@ -37,6 +45,13 @@ export function RechargeScreen(): ReactNode {
       <RechargeFrame>
         {settings.status === 'loading' ? <RowSkeleton count={3} /> : <ErrorState onRetry={settings.retry} />}
       </RechargeFrame>
+    );
+  if (pendingEntries.length === 0 && isCredited && !isRequestingAnother)
+    return (
+      <CreditedStep
+        pointCount={sumBy(endedEntries, ({ amount }) => amount)}
+        onRequestAnother={() => setIsRequestingAnother(true)}
+      />
     );
   if (pendingEntries.length === 0 || isRequestingAnother)
     return <PackageStep settings={settings.data} notice={notice} onRequested={handleRequested} />;

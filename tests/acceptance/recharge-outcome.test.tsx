@@ -31,6 +31,26 @@ test('the transfer screen says so when the recharge is credited', async () => {
   expect(await screen.findByText('100 points were added to your wallet.')).toBeOnTheScreen();
 });
 
+test('a credited recharge keeps Done in place of a button that would request another', async () => {
+  const entry = await openTransferDetails();
+
+  await entry.update({ status: 'confirmed' });
+
+  await screen.findByText('Recharge confirmed');
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Request recharge/ })).toBeNull();
+});
+
+test('Request another opens the packages after a credited recharge', async () => {
+  const entry = await openTransferDetails();
+  await entry.update({ status: 'confirmed' });
+  await screen.findByText('Recharge confirmed');
+
+  await pressControl('Request another');
+
+  expect(await screen.findByText('Choose a package')).toBeOnTheScreen();
+});
+
 test('a new request removes the notice of the rejected recharge', async () => {
   const entry = await openTransferDetails();
   await entry.update({ status: 'rejected' });
