@@ -17,6 +17,7 @@ import { spacing } from '@/theme/tokens';
 
 import { MyProposalsSkeleton } from './MyProposalsSkeleton';
 import { NoProposalsState } from './NoProposalsState';
+import { ProposalDraftsCard } from './ProposalDraftsCard';
 import { ProposalGroupCard } from './ProposalGroupCard';
 import { STAGE_APPEARANCES } from './stage-appearances';
 
@@ -45,20 +46,23 @@ export function MyProposalsScreen(): ReactNode {
         keyExtractor={(group) => group.latestProposal.projectId}
         renderItem={({ item }) => <ProposalGroupCard group={item} nowMs={nowMs} />}
         ListHeaderComponent={
-          showsStageCards ? (
-            <View style={styles.stats}>
-              {PROPOSAL_STAGES.map((stage) => (
-                <StatCard
-                  key={stage}
-                  {...STAGE_APPEARANCES[stage]}
-                  label={t(`catalog.proposalBadge.${stage}`)}
-                  value={counts ? formatNumber(counts[stage]) : '–'}
-                  isSelected={stage === selectedStage}
-                  onPress={() => setSelectedStage(stage === selectedStage ? 'sent' : stage)}
-                />
-              ))}
-            </View>
-          ) : null
+          <>
+            {showsStageCards && (
+              <View style={styles.stats}>
+                {PROPOSAL_STAGES.map((stage) => (
+                  <StatCard
+                    key={stage}
+                    {...STAGE_APPEARANCES[stage]}
+                    label={t(`catalog.proposalBadge.${stage}`)}
+                    value={counts ? formatNumber(counts[stage]) : '–'}
+                    isSelected={stage === selectedStage}
+                    onPress={() => setSelectedStage(stage === selectedStage ? 'sent' : stage)}
+                  />
+                ))}
+              </View>
+            )}
+            {selectedStage === 'sent' && <ProposalDraftsCard />}
+          </>
         }
         onEndReached={sentProposals.loadMore}
         isLoadingMore={sentProposals.isLoadingMore}

@@ -6,12 +6,14 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProposalAllowance } from '@/hooks/useProposalAllowance';
+import { useProposalDrafts } from '@/hooks/useProposalDrafts';
 
 /** Writing needs neither points nor a connection, so only the limit per project disables it. */
 export function WriteProposalBar({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatErrorCode } = useFormatters();
   const { cost, balance, remainingCount } = useProposalAllowance(projectId);
+  const hasDraft = useProposalDrafts().some((draft) => draft.projectId === projectId);
   const isLimitReached = remainingCount === 0;
   const needsPoints = !isLimitReached && cost !== undefined && balance !== undefined && balance < cost;
   const limitHint = isLimitReached ? formatErrorCode('limit') : null;
@@ -25,7 +27,7 @@ export function WriteProposalBar({ projectId }: { projectId: string }): ReactNod
     >
       <Button
         icon="create-outline"
-        label={t('feed.project.write')}
+        label={t(hasDraft ? 'feed.project.continueDraft' : 'feed.project.write')}
         isDisabled={isLimitReached}
         onPress={() => router.push(`/rep/projects/${projectId}/propose`)}
       />
