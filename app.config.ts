@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APPLICATION_ID = 'kr.gyeol.app';
 const KOREAN_APP_NAME = '결';
 
@@ -14,7 +16,7 @@ const SAVE_PHOTOS_PROMPT = 'Gyeol saves the image you choose to your photos.';
 const config: ExpoConfig = {
   name: 'Gyeol',
   slug: 'gyeol',
-  version: '1.1.0',
+  version,
   scheme: 'gyeol',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

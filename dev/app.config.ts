@@ -1,8 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from '../package.json';
+
 const config: ExpoConfig = {
   name: 'Gyeol Dev',
   slug: 'gyeol-dev',
+  version,
   scheme: 'gyeol',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
