@@ -39,10 +39,20 @@ async function reuseFirstProposal(app: AppDriver): Promise<void> {
   await app.waitUntilIdle();
 }
 
-async function openConfirmation(app: AppDriver): Promise<void> {
-  await reuseFirstProposal(app);
+async function chooseDateAndSend(app: AppDriver): Promise<void> {
   await app.press(app.t('proposalEditor.delivery.inDays', { days: 7 }));
   await app.press(app.t('proposalEditor.send'));
+}
+
+async function openConfirmation(app: AppDriver): Promise<void> {
+  await reuseFirstProposal(app);
+  await chooseDateAndSend(app);
+}
+
+async function leaveProposalDraft(app: AppDriver, nextPath: string): Promise<void> {
+  await reuseFirstProposal(app);
+  await app.page.goto(nextPath);
+  await app.waitUntilLoaded();
 }
 
 async function changeTitle(app: AppDriver): Promise<void> {
@@ -169,6 +179,28 @@ export const scenarios: Scenario[] = [
       await reuseFirstProposal(app);
       await app.press(app.t('proposalEditor.earlier.title'));
     },
+  },
+  {
+    ...propose,
+    screen: 'send-confirmation',
+    state: 'not-comparable',
+    steps: async (app) => {
+      await reuseFirstProposal(app);
+      await app.press(app.t('catalog.unit.set'));
+      await chooseDateAndSend(app);
+    },
+  },
+  {
+    ...propose,
+    screen: 'my-proposals-draft',
+    state: 'content',
+    steps: (app) => leaveProposalDraft(app, '/rep/proposals'),
+  },
+  {
+    ...propose,
+    screen: 'rep-project',
+    state: 'draft',
+    steps: (app) => leaveProposalDraft(app, `/rep/projects/${SEED_PROJECT_IDS.office}`),
   },
   { ...propose, state: 'already-sent', writesData: true, steps: sendAndLoseResponse },
   {
