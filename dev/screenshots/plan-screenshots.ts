@@ -47,8 +47,8 @@ const CONTENT_VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
   { ...DEFAULT_VARIANT, theme: 'dark', language: 'ko' },
   { ...SMALL_PHONE_VARIANT, state: 'long-text', hasLongText: true },
-  // English labels are wider than Korean ones, and the seed's own text is Korean in both languages.
   { ...SMALL_PHONE_VARIANT, state: 'large-text', fontScale: 1.3 },
+  { ...SMALL_PHONE_VARIANT, state: 'large-text', fontScale: 1.3, language: 'ko' },
 ];
 
 function listScreenshots(scenario: Scenario): Screenshot[] {

@@ -6,7 +6,7 @@ export interface Scenario {
   screen: string;
   /**
    * Any name. These four also arrange the state:
-   * - `content` is repeated in dark Korean, and as `long-text` and `large-text` at 360×640.
+   * - `content` is repeated in dark Korean, and at 360×640 as `long-text` and as `large-text` in both languages.
    * - `loading` gets no answer from Firestore, and `error` gets a refused connection. Neither has saved data.
    * - `offline` loses the network after the screen has loaded and `steps` have run.
    */
