@@ -8,6 +8,8 @@ import { resolveProjectPath } from '../cli/paths';
 const IDLE_PERIOD_MS = 450;
 const IDLE_TIMEOUT_MS = 20_000;
 const LONG_PRESS_MS = 900;
+/** Chromium's ID of the mouse. `setPointerCapture` throws for an ID that no real pointer has. */
+const MOUSE_POINTER_ID = 1;
 
 /** Drives the app as a user. Pass `app.t('key')` as a name, so that a step works in both languages. */
 export class AppDriver {
@@ -45,6 +47,24 @@ export class AppDriver {
 
   async longPress(name: string): Promise<void> {
     await (await this.findElement(name)).click({ delay: LONG_PRESS_MS });
+  }
+
+  /**
+   * Dispatches both taps in one task, so that no gesture timeout can expire between the events.
+   * `mouse.dblclick` sends them one by one, and under load a tap can exceed its maximum duration.
+   */
+  async doubleTap(clientX: number, clientY: number): Promise<void> {
+    await this.page.evaluate(
+      (pointer) => {
+        const target = document.elementFromPoint(pointer.clientX, pointer.clientY);
+        if (!target) throw new Error(`No element is at (${pointer.clientX}, ${pointer.clientY}).`);
+        for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+          target.dispatchEvent(new PointerEvent('pointerdown', { ...pointer, buttons: 1 }));
+          target.dispatchEvent(new PointerEvent('pointerup', pointer));
+        }
+      },
+      { clientX, clientY, pointerId: MOUSE_POINTER_ID, pointerType: 'mouse', bubbles: true },
+    );
   }
 
   async fill(label: string, text: string): Promise<void> {

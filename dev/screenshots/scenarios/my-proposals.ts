@@ -15,6 +15,16 @@ async function openFirstImage(app: AppDriver, delayMs: number): Promise<void> {
   await app.waitUntilIdle();
 }
 
+async function zoomFirstImage(app: AppDriver): Promise<void> {
+  await openFirstImage(app, 0);
+  await app.doubleTap(195, 422);
+  await app.page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=dialog] img')].some(
+      (image) => image.getBoundingClientRect().width > window.innerWidth,
+    ),
+  );
+}
+
 async function openPanorama(app: AppDriver): Promise<void> {
   const body = await sharp(resolveProjectPath('dev/seed/images/loft-office.jpg'))
     .resize(2048, 400)
@@ -54,14 +64,7 @@ export const scenarios: Scenario[] = [
   { ...detail, state: 'withdraw-dialog', steps: (app) => app.press(app.t('myProposals.withdraw.action')) },
 
   { ...viewer, state: 'content', steps: (app) => openFirstImage(app, 0) },
-  {
-    ...viewer,
-    state: 'zoomed',
-    steps: async (app) => {
-      await openFirstImage(app, 0);
-      await app.page.mouse.dblclick(195, 422, { delay: 40 });
-    },
-  },
+  { ...viewer, state: 'zoomed', steps: zoomFirstImage },
   {
     ...viewer,
     state: 'swiped',
