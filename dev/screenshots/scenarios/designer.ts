@@ -48,7 +48,8 @@ function acceptOtherTile(firestore: Firestore): Promise<unknown> {
 }
 
 function pressAccept(app: AppDriver): Promise<void> {
-  return app.press(app.t('proposals.accept.forCategory', { category: 'tile' }));
+  const category = app.t('catalog.category.tile').toLowerCase();
+  return app.press(app.t('proposals.accept.forCategory', { category }));
 }
 
 const account = 'designer';
