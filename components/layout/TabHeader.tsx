@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useHasUnreadEntries } from '@/hooks/useHasUnreadEntries';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { BalancePill } from './BalancePill';
 import { ScreenHeader } from './ScreenHeader';
 
 interface TabHeaderProps {
   title: string;
-  /** The default is the user's company and role. */
+  /** The default is the user's company and role, or the company alone with large text. */
   caption?: string;
   hidesBalance?: boolean;
 }
@@ -21,12 +22,14 @@ export function TabHeader({ title, caption, hidesBalance = false }: TabHeaderPro
   const { t } = useTranslation();
   const user = useCurrentUser();
   const hasUnreadEntries = useHasUnreadEntries();
+  const isLargeText = useIsLargeText();
+  const defaultCaption = isLargeText ? user.company : `${user.company} · ${t(`catalog.role.${user.role}`)}`;
 
   return (
     <ScreenHeader
       leading="logo"
       title={title}
-      caption={caption ?? `${user.company} · ${t(`catalog.role.${user.role}`)}`}
+      caption={caption ?? defaultCaption}
       right={
         <>
           {user.role === 'rep' && !hidesBalance && (

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import type { ExportFormat } from '@/domain/export-table';
 import type { AssessedProposal } from '@/domain/quote-comparison';
 import { hasAcceptedProposal } from '@/domain/selections';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 interface ScheduleExportBarProps {
@@ -19,6 +20,7 @@ interface ScheduleExportBarProps {
 export function ScheduleExportBar({ projectId, proposals }: ScheduleExportBarProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const [requestedFormat, setRequestedFormat] = useState<ExportFormat | null>(null);
   const hasSelections = hasAcceptedProposal(proposals);
   const offlineHint = isOffline ? t('exports.excelOffline') : null;
@@ -28,14 +30,14 @@ export function ScheduleExportBar({ projectId, proposals }: ScheduleExportBarPro
       <ActionBar hint={hasSelections ? offlineHint : t('selections.exportDisabled')}>
         <Button
           variant="outline"
-          icon={FORMAT_ICONS.xlsx}
+          icon={isLargeText ? undefined : FORMAT_ICONS.xlsx}
           label={t('exports.format.xlsx.title')}
           isDisabled={!hasSelections || isOffline}
           onPress={() => setRequestedFormat('xlsx')}
         />
         <Button
           variant="solid"
-          icon={FORMAT_ICONS.pdf}
+          icon={isLargeText ? undefined : FORMAT_ICONS.pdf}
           label={t('selections.schedulePdf')}
           isDisabled={!hasSelections}
           onPress={() => setRequestedFormat('pdf')}
