@@ -32,7 +32,7 @@ export function ProposalProjectHeading({
           {proposal.projectTitle}
         </Typography>
         {caption !== '' && (
-          <Typography variant="caption" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+          <Typography variant="caption" tone="muted">
             {caption}
           </Typography>
         )}

@@ -96,7 +96,7 @@ function ProposalRowContent({
         <ProposalThumbnail proposal={proposal} size={PROPOSAL_ROW_THUMBNAIL_SIZE} />
         <View style={styles.texts}>
           <View style={styles.brandLine}>
-            <Typography variant="caption" tone="muted" numberOfLines={1} style={styles.brand}>
+            <Typography variant="caption" tone="muted" numberOfLines={2} style={styles.brand}>
               {showsCategory
                 ? `${t(`catalog.category.${proposal.category}`)} · ${proposal.brand}`
                 : proposal.brand}
