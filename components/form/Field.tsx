@@ -81,6 +81,6 @@ export function Field({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 2 },
-  errorRow: { flexDirection: 'row', gap: spacing.xs },
+  errorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
 });

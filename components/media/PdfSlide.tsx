@@ -36,6 +36,7 @@ export function PdfSlide({ item, style }: { item: CarouselItem; style: StyleProp
           accessibilityLabel={t('viewer.openNamedPdf', { fileName })}
           isLoading={openPdf.isPending}
           onPress={() => openPdf.run(item.path, fileName)}
+          style={styles.button}
         />
       )}
     </View>
@@ -44,4 +45,6 @@ export function PdfSlide({ item, style }: { item: CarouselItem; style: StyleProp
 
 const styles = StyleSheet.create({
   slide: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: 72 },
+  // Keeps the button above the carousel's position label.
+  button: { marginBottom: 56 },
 });

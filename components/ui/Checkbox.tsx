@@ -46,7 +46,13 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   box: {
     width: 24,
     height: 24,
