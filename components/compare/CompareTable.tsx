@@ -92,7 +92,7 @@ export function CompareTable({ columns, notes, acceptRestriction, onAccept }: Co
         size="compact"
         variant={isAccepted ? 'solid' : 'tinted'}
         icon={isAccepted ? 'checkmark' : undefined}
-        label={t(isAccepted ? 'catalog.proposalBadge.accepted' : 'proposals.accept.action')}
+        label={t(isAccepted ? 'compare.accepted' : 'proposals.accept.action')}
         accessibilityLabel={
           isAccepted ? undefined : t('proposals.accept.namedAction', { product: proposal.productName })
         }
