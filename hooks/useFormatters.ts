@@ -25,9 +25,9 @@ export interface Formatters {
   formatDateRange: (start: DateValue, end: DateValue) => string;
   /** "January 2027" */
   formatMonth: (value: DateValue) => string;
-  /** "9:32" */
+  /** "09:32" */
   formatClockTime: (epochMs: number) => string;
-  /** "9:32" today, otherwise "8 Jan 9:32". */
+  /** "09:32" today, otherwise "8 Jan 09:32". */
   formatDateTime: (epochMs: number) => string;
   /** "4 min ago" */
   formatRelativeTime: (epochMs: number) => string;

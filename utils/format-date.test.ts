@@ -30,7 +30,7 @@ test.each([
 });
 
 test('formatDateTime shows only the time for today', () => {
-  expect(formatDateTime(new Date(2027, 0, 10, 9, 32).getTime(), 'en', NOW_MS)).toBe('9:32');
+  expect(formatDateTime(new Date(2027, 0, 10, 9, 32).getTime(), 'en', NOW_MS)).toBe('09:32');
 });
 
 test('formatDateTime adds the date for an earlier day', () => {

@@ -39,7 +39,7 @@ export function formatMonth(value: DateValue, language: Language): string {
 }
 
 export function formatClockTime(epochMs: number): string {
-  return format(epochMs, 'H:mm');
+  return format(epochMs, 'HH:mm');
 }
 
 /** Omits the date when it is the day of `nowMs`. */
