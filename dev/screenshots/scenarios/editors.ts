@@ -1,3 +1,5 @@
+import type { Href } from 'expo-router';
+
 import { getLoopbackUrl } from '../../emulators/ports';
 import { SEED_PROJECT_IDS } from '../../seed/seed-ids';
 import type { AppDriver } from '../app-driver';
@@ -49,9 +51,10 @@ async function openConfirmation(app: AppDriver): Promise<void> {
   await chooseDateAndSend(app);
 }
 
-async function leaveProposalDraft(app: AppDriver, nextPath: string): Promise<void> {
+async function leaveProposalDraft(app: AppDriver, nextHref: Href): Promise<void> {
   await reuseFirstProposal(app);
-  await app.page.goto(nextPath);
+  // A page load would reset the font scale.
+  await app.page.evaluate((href) => window.gyeol.router.replace(href), nextHref);
   await app.waitUntilLoaded();
 }
 
