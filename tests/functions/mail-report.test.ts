@@ -55,16 +55,14 @@ describe('when SMTP is down', () => {
   test("the trigger fails without the server's message, so that it is retried", async () => {
     await expect(mailReport(server, reportId)).rejects.toHaveProperty(
       'message',
-      `The operator was not e-mailed about reports/${reportId}.`,
+      `The operator was not e-mailed about report ${reportId}.`,
     );
   });
 
-  test('the failure is logged with only the report’s path', async () => {
+  test('the failure is logged with only the report id', async () => {
     await mailReport(server, reportId).catch(getErrorCode);
 
-    expect(logs).toEqual([
-      ['mailOperator failed', { documentPath: `reports/${reportId}`, errorName: 'Error' }],
-    ]);
+    expect(logs).toEqual([['mailReport failed', { reportId, errorName: 'Error' }]]);
   });
 
   test('purgeExpiredData mails the report later, once', async () => {

@@ -110,7 +110,7 @@ describe('with SMTP down', () => {
 
     await expect(settleRecharge(server, entryId)).rejects.toHaveProperty(
       'message',
-      `The operator was not e-mailed about ledger/${entryId}.`,
+      `The operator was not e-mailed about entry ${entryId}.`,
     );
   });
 
@@ -119,9 +119,7 @@ describe('with SMTP down', () => {
 
     await settleRecharge(server, entryId).catch(getErrorCode);
 
-    expect(errorLogs).toEqual([
-      ['mailOperator failed', { documentPath: `ledger/${entryId}`, ...LOGGED_ERROR }],
-    ]);
+    expect(errorLogs).toEqual([['mailOperator failed', { entryId, ...LOGGED_ERROR }]]);
   });
 
   test('the retry e-mails the operator', async () => {

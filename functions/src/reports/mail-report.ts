@@ -10,6 +10,8 @@ export async function mailReport(context: ServerContext, reportId: string): Prom
   if (report?.operatorMailedAt !== null) return;
 
   await mailOperator(context, reference, {
+    operation: 'mailReport',
+    documentType: 'report',
     subject: `Reported ${report.targetType}: ${report.reason}`,
     lines: [
       `Report: reports/${reportId}`,

@@ -54,6 +54,8 @@ async function mailRechargeRequest(context: ServerContext, entry: StoredLedgerEn
   const price = formatKrw(entry.priceKrw ?? 0);
   const transferCode = entry.transferCode ?? '';
   await mailOperator(context, context.collections.ledger.doc(entry.id), {
+    operation: 'mailOperator',
+    documentType: 'entry',
     subject: `Recharge request ${transferCode}: ${price}`,
     lines: [
       `Company: ${entry.repCompany ?? ''}`,
