@@ -3,15 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { getRechargeState, type LedgerEntry } from '@/domain/wallet';
-import { useLedger } from '@/hooks/useLedger';
 import { formatNotificationText } from '@/locales/notification-text';
 
-/** Says which of `entryIds` the operator has confirmed or rejected, in the words of its notification. */
-export function RechargeOutcomes({ entryIds }: { entryIds: readonly string[] }): ReactNode {
-  const { data: entries = [] } = useLedger('recharge');
-  return entries
-    .filter(({ id }) => entryIds.includes(id))
-    .map((entry) => <OutcomeNotice key={entry.id} entry={entry} />);
+/** Says which of `entries` the operator has confirmed or rejected, in the words of its notification. */
+export function RechargeOutcomes({ entries }: { entries: readonly LedgerEntry[] }): ReactNode {
+  return entries.map((entry) => <OutcomeNotice key={entry.id} entry={entry} />);
 }
 
 function OutcomeNotice({ entry }: { entry: LedgerEntry }): ReactNode {

@@ -28,10 +28,10 @@ export function RechargeScreen(): ReactNode {
   const [shownIds, setShownIds] = useState<string[]>([]);
   if (difference(pendingIds, shownIds).length > 0) setShownIds(union(shownIds, pendingIds));
   const endedIds = difference(shownIds, pendingIds);
-  const notice = endedIds.length > 0 && <RechargeOutcomes entryIds={endedIds} />;
 
   const { data: recharges = [] } = useLedger('recharge');
   const endedEntries = recharges.filter(({ id }) => endedIds.includes(id));
+  const notice = endedIds.length > 0 && <RechargeOutcomes entries={endedEntries} />;
   const isCredited =
     endedEntries.length > 0 && endedEntries.every((entry) => getRechargeState(entry) === 'confirmed');
 
