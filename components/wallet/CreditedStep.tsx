@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/layout/ActionBar';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { formatNotificationText } from '@/locales/notification-text';
-import { navigateBack } from '@/utils/navigate-back';
 
 import { RechargeFrame } from './RechargeFrame';
+import { TransferActionBar } from './TransferActionBar';
 
 interface CreditedStepProps {
   pointCount: number;
   onRequestAnother: () => void;
 }
 
-/** Its buttons are where `TransferStep` has them, because the credit can arrive just before a tap. */
 export function CreditedStep({ pointCount, onRequestAnother }: CreditedStepProps): ReactNode {
   const { t } = useTranslation();
   const { title, body } = formatNotificationText(t, {
@@ -23,14 +20,7 @@ export function CreditedStep({ pointCount, onRequestAnother }: CreditedStepProps
   });
 
   return (
-    <RechargeFrame
-      footer={
-        <ActionBar>
-          <Button variant="outline" label={t('wallet.transfer.requestAnother')} onPress={onRequestAnother} />
-          <Button label={t('common.done')} onPress={navigateBack} />
-        </ActionBar>
-      }
-    >
+    <RechargeFrame footer={<TransferActionBar onRequestAnother={onRequestAnother} />}>
       <EmptyState icon="checkmark-circle-outline" title={title} message={body} />
     </RechargeFrame>
   );

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/layout/ActionBar';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { LIMITS } from '@/domain/limits';
 import type { BankAccount } from '@/domain/marketplace-settings';
 import type { LedgerEntry } from '@/domain/wallet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { navigateBack } from '@/utils/navigate-back';
 
 import { RechargeFrame } from './RechargeFrame';
+import { TransferActionBar } from './TransferActionBar';
 import { TransferCard } from './TransferCard';
 
 interface TransferStepProps {
@@ -33,20 +31,11 @@ export function TransferStep({
   const isOffline = useIsOffline();
   const isLimitReached = pendingEntries.length >= LIMITS.pendingRechargeCount;
   const limitHint = isLimitReached ? formatErrorCode('recharge-limit') : null;
+  const restriction = isOffline ? t('common.offline.actionDisabled') : limitHint;
 
   return (
     <RechargeFrame
-      footer={
-        <ActionBar hint={isOffline ? t('common.offline.actionDisabled') : limitHint}>
-          <Button
-            variant="outline"
-            label={t('wallet.transfer.requestAnother')}
-            isDisabled={isOffline || isLimitReached}
-            onPress={onRequestAnother}
-          />
-          <Button label={t('common.done')} onPress={navigateBack} />
-        </ActionBar>
-      }
+      footer={<TransferActionBar restriction={restriction} onRequestAnother={onRequestAnother} />}
     >
       {notice}
       <Notice
